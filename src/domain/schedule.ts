@@ -103,3 +103,18 @@ export function* projectDueDates(
     date = computeFollowingDueDate(schedule, getLaterDate(date, today));
   }
 }
+
+/** Returns the first `maxCount` dates of `projectDueDates`. */
+export function listNextDueDates(
+  schedule: Schedule,
+  dueDate: LocalDate,
+  today: LocalDate,
+  maxCount: number,
+): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (const date of projectDueDates(schedule, dueDate, today)) {
+    dates.push(date);
+    if (dates.length === maxCount) break;
+  }
+  return dates;
+}

@@ -87,14 +87,13 @@ export class Persistence {
 
   private async loadCollections(): Promise<void> {
     if (this.store.getState().loadStatus === 'ready') return;
-    this.store.setState({ loadStatus: 'loading' });
+    this.store.setState({ loadStatus: 'loading', loadFailure: null });
     try {
       const { settings, ...plan } = await this.services.repository.loadCollections();
       this.store.setState({
         ...plan,
         settings: settings[0] ?? DEFAULT_SETTINGS,
         loadStatus: 'ready',
-        loadFailure: null,
       });
     } catch (error) {
       const loadFailure = error instanceof LoadError ? error.failure : 'manifest';

@@ -92,8 +92,8 @@ export function createActions(store: StoreApi<AppState>, services: StoreServices
       persistence.write(() =>
         persistence.latestChangeSet === offer.changeSet ? invertChangeSet(offer.changeSet) : {},
       ),
-    dismissUndoOffer: (): void => store.setState({ undoOffer: null }),
-    setWriteFailure: (writeFailure: WriteFailure | null): void => store.setState({ writeFailure }),
+    dismissNotices: (): void => store.setState({ undoOffer: null, writeFailure: null }),
+    setWriteFailure: (writeFailure: WriteFailure): void => store.setState({ writeFailure }),
   };
 }
 

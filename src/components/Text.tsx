@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import type { ColorName, ToneName } from '../theme/colors';
+import { textStyles, type TextVariant } from '../theme/textStyles';
+import { useTheme } from '../theme/ThemeProvider';
+import { maxFontScale } from '../theme/tokens';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Uses the tone's text color instead of `color`. */
+  tone?: ToneName;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tone,
+  style,
+  ...props
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const isTitle = variant === 'title' || variant === 'detailTitle';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isTitle ? maxFontScale.display : maxFontScale.body}
+      style={[
+        textStyles[variant],
+        { color: tone ? colors.tones[tone].text : colors[color] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

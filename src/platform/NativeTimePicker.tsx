@@ -1,0 +1,39 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { MS_PER_MINUTE } from '../domain/timeZone';
+import type { TimePickerProps } from '../services';
+
+/** An inline wheel on iOS and a dialog on Android. It works in UTC, so no zone rule shifts the time. */
+export function NativeTimePicker(props: TimePickerProps): ReactElement {
+  const { minuteOfDay, uses24HourClock, onChange, onClose } = props;
+  const value = useMemo(
+    () => new Date(Date.UTC(2000, 0, 1) + minuteOfDay * MS_PER_MINUTE),
+    [minuteOfDay],
+  );
+  // On Android a new `onValueChange` function reopens the dialog, so its identity must be stable.
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date): void => {
+      if (Platform.OS === 'android') onClose();
+      onChange(date.getUTCHours() * 60 + date.getUTCMinutes());
+    },
+    [onChange, onClose],
+  );
+  return (
+    <DateTimePicker
+      mode="time"
+      display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+      timeZoneName="UTC"
+      is24Hour={uses24HourClock}
+      value={value}
+      onValueChange={handleValueChange}
+      onDismiss={onClose}
+      style={styles.picker}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName, ToneName } from '../theme/colors';
 import { textStyles, type TextVariant } from '../theme/textStyles';
@@ -26,6 +26,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={isTitle ? maxFontScale.display : maxFontScale.body}
       style={[
+        styles.text,
         textStyles[variant],
         { color: tone ? colors.tones[tone].text : colors[color] },
         style,
@@ -34,3 +35,8 @@ export function Text({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a long word break inside a row instead of widening it.
+  text: { minWidth: 0 },
+});

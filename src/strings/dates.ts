@@ -84,6 +84,12 @@ export function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
   return (daysAhead <= DAYS_PER_WEEK ? formatRelativeDate : formatShortDate)(dueDate, today);
 }
 
+/** "In 4 days" from the day after tomorrow on, and otherwise the same as `formatDueDate`. */
+export function formatDaysUntilDue(dueDate: LocalDate, today: LocalDate): string {
+  const daysAhead = countDaysBetween(today, dueDate);
+  return daysAhead > 1 ? `In ${formatCount(daysAhead, 'day')}` : formatDueDate(dueDate, today);
+}
+
 /** "Today", "Yesterday" or "18 days ago" */
 export function formatDaysAgo(date: LocalDate, today: LocalDate): string {
   const daysAgo = Math.max(0, countDaysBetween(date, today));

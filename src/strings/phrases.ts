@@ -24,6 +24,7 @@ export function formatWriteError(error: unknown): string {
 }
 
 export const NO_COMPLETED_WORK = 'No completed work yet';
+export const NOT_DONE_YET = 'Not done yet';
 export const LOADING_HISTORY = 'Loading history…';
 export const UNREADABLE_ENTRIES =
   "Some entries couldn't be read. They have not been deleted, and Tankwell tries again each time it starts.";

@@ -28,11 +28,13 @@ export function formatShortSchedule(schedule: Schedule, weekStart: number): stri
   return schedule.repeatFrom === 'completion' ? `${cadence} from finish` : cadence;
 }
 
-/** "Every Monday and Thursday" or "Monthly from when you finish" */
+/** "Every Monday and Thursday" or "Monthly" */
 export function formatSchedule(schedule: Schedule, weekStart: number): string {
-  const cadence = formatCadence(schedule, weekStart, (days) =>
-    formatList(days.map(getWeekdayName)),
-  );
-  if (schedule.scheduleType !== 'interval') return cadence;
-  return `${cadence} from ${schedule.repeatFrom === 'completion' ? 'when you finish' : 'the due date'}`;
+  return formatCadence(schedule, weekStart, (days) => formatList(days.map(getWeekdayName)));
+}
+
+/** Says what an interval counts from. Other schedules have no basis. */
+export function formatRepeatBasis({ scheduleType, repeatFrom }: Schedule): string | undefined {
+  if (scheduleType !== 'interval') return undefined;
+  return repeatFrom === 'completion' ? 'from when you finish' : 'from the due date';
 }

@@ -22,5 +22,5 @@ export function formatUndoMessage(offer: UndoOffer, today: LocalDate): string {
       `${formatCount(unchangedCount, 'task')} couldn't be ${PAST_TENSE[kind].toLowerCase()}.`,
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }

@@ -45,7 +45,7 @@ export const LIGHT_COLORS = {
   onAccent: '#FFFFFF',
   done: '#2BD4C0',
   onDone: '#0A2230',
-  /** Outlines `done` where its fill alone would not reach 3:1, and fills chart bars. */
+  /** Outlines `done` where its fill alone would not reach 3:1, and marks work done in the calendar. */
   doneOutline: '#006B66',
   link: '#006B66',
   error: '#B3200E',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { listWeekdays } from '../../domain/localDate';
+import { DAYS_PER_WEEK, listWeekdays } from '../../domain/localDate';
 import { useAppState } from '../../hooks/appContext';
 import { useHaptics } from '../../hooks/useHaptics';
 import { getShortWeekdayName, getWeekdayName } from '../../strings/dates';
@@ -21,8 +21,11 @@ export function WeekdayPicker({ role, selectedWeekdays, onPress }: Props): React
   const styles = useStyles();
   const playHaptic = useHaptics();
   const weekStart = useAppState((state) => state.settings.weekStart);
+  // On a narrow screen the row reaches into the form's padding, so that seven touch targets fit.
+  const spareWidth =
+    useWindowDimensions().width - 2 * spacing.md - DAYS_PER_WEEK * size.touchTarget;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { marginHorizontal: Math.min(-spacing.xxs, spareWidth / 2) }]}>
       {listWeekdays(weekStart).map((weekday) => {
         const isSelected = selectedWeekdays.includes(weekday);
         return (
@@ -54,8 +57,7 @@ export function WeekdayPicker({ role, selectedWeekdays, onPress }: Props): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The row reaches into the form's padding so that seven touch targets fit a 320 pt screen.
-  row: { flexDirection: 'row', marginHorizontal: -(spacing.md - spacing.xsm) },
+  row: { flexDirection: 'row' },
   cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
     width: '88%',

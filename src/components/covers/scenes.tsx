@@ -116,8 +116,8 @@ export const SCENES: Record<CoverId, Scene> = {
         <Rect x={286} y={66} width={8} height={20} rx={2} fill="#F2F8FA" />
         <Rect x={270} y={80} width={40} height={36} rx={8} fill="#24495A" />
         <Path d="M272 92h36M272 104h36" stroke="#3C6A7E" strokeWidth={3} />
-        <Rect x={22} y={-6} width={10} height={74} rx={5} fill="#24495A" />
-        <Circle cx={27} cy={20} r={2.5} fill={PAINT.orange} />
+        <Rect x={42} y={-6} width={10} height={74} rx={5} fill="#24495A" />
+        <Circle cx={47} cy={20} r={2.5} fill={PAINT.orange} />
         <Fish x={190} y={56} scale={1.05} color={PAINT.orange} />
         <G transform="translate(0 -6)">
           <Bubbles x={290} />
@@ -131,7 +131,7 @@ export const SCENES: Record<CoverId, Scene> = {
     water: ['#27407F', '#0B1738'],
     content: (
       <>
-        <Path d="M312 14a19 19 0 1 0 17 28a16 16 0 0 1-17-28z" fill="#FFF1BF" />
+        <Path d="M288 12a19 19 0 1 0 17 28a16 16 0 0 1-17-28z" fill="#FFF1BF" />
         <Leaves
           leaves={[
             [22, 18, 52, '#1C5A78'],
@@ -145,7 +145,7 @@ export const SCENES: Record<CoverId, Scene> = {
         <Fish x={160} y={56} scale={0.85} color="#5FE3D3" />
         <Fish x={206} y={38} scale={0.55} color="#8FB8FF" />
         <Fish x={210} y={76} scale={0.5} color="#8FB8FF" />
-        <Bubbles x={256} />
+        <Bubbles x={244} />
         <Sand color="#34498A" />
       </>
     ),

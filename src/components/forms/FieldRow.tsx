@@ -13,6 +13,8 @@ interface Props {
   label: string;
   value: string;
   valueColor?: ColorName;
+  /** A second line under the value. */
+  caption?: string;
   /** Without it the row only displays its value. */
   onPress?: () => void;
   isDisabled?: boolean;
@@ -21,16 +23,23 @@ interface Props {
 
 /** A label and its current value. */
 export function FieldRow(props: Props): ReactElement {
-  const { icon, label, value, valueColor, onPress, isDisabled, isLast = false } = props;
+  const { icon, label, value, valueColor, caption, onPress, isDisabled, isLast = false } = props;
   const styles = useStyles();
   const style = [styles.row, !isLast && styles.divider];
   const content = (
     <>
       <Icon name={icon} color="textSecondary" />
       <Text style={styles.label}>{label}</Text>
-      <Text variant="bodyStrong" color={valueColor} style={styles.value}>
-        {value}
-      </Text>
+      <View style={styles.valueLines}>
+        <Text variant="bodyStrong" color={valueColor} style={styles.value}>
+          {value}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="meta" color="textSecondary" style={styles.value}>
+            {caption}
+          </Text>
+        )}
+      </View>
     </>
   );
   if (!onPress) {
@@ -62,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   divider: { borderBottomWidth: border.thin, borderBottomColor: colors.divider },
   label: { maxWidth: '45%', marginHorizontal: spacing.smd },
-  value: { flex: 1, textAlign: 'right' },
+  valueLines: { flex: 1 },
+  value: { textAlign: 'right' },
 }));

@@ -27,7 +27,7 @@ export function EmptyState({ coverId, title, message, children }: Props): ReactE
         <Text color="textSecondary" style={styles.text}>
           {message}
         </Text>
-        <View style={styles.actions}>{children}</View>
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );

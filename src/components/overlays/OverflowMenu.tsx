@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useTheme } from '../../theme/ThemeProvider';
-import { maxFontScale, radius } from '../../theme/tokens';
+import { maxFontScale, radius, spacing } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
 import { Icon, type IconName } from '../Icon';
 
@@ -34,6 +34,7 @@ export function OverflowMenu({ actions }: { actions: readonly MenuAction[] }): R
           <Menu.Item
             key={label}
             title={label}
+            style={styles.item}
             leadingIcon={() => <Icon name={icon} size="lg" color={color} />}
             titleStyle={{ color: colors[color] }}
             titleMaxFontSizeMultiplier={maxFontScale.display}
@@ -51,4 +52,5 @@ export function OverflowMenu({ actions }: { actions: readonly MenuAction[] }): R
 
 const styles = StyleSheet.create({
   menu: { borderRadius: radius.lg },
+  item: { paddingLeft: spacing.md, paddingRight: spacing.lg },
 });

@@ -3,11 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { border } from '../../theme/tokens';
 import { CheckMark } from '../controls/CheckMark';
+import { Icon } from '../Icon';
 import { Row } from './Row';
 
 interface Props {
   label: string;
   isChecked: boolean;
+  /** The row stays readable and shows a plain check mark. */
   isDisabled?: boolean;
   onToggle: () => void;
   trailing?: ReactNode;
@@ -31,12 +33,19 @@ export function CheckboxRow({
       aria-label={label}
       disabled={isDisabled}
       onPress={onToggle}
-      leading={<CheckMark shape="square" isChecked={isChecked} />}
-      style={styles.row}
+      leading={
+        isDisabled ? (
+          <Icon name="check" size="lg" color="textTertiary" />
+        ) : (
+          <CheckMark shape="square" isChecked={isChecked} />
+        )
+      }
+      style={[styles.row, isDisabled && styles.opaque]}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  opaque: { opacity: 1 },
   row: { paddingHorizontal: 0, borderBottomWidth: border.thin, borderBottomColor: colors.divider },
 }));

@@ -20,6 +20,7 @@ import { ScheduleLine } from './ScheduleLine';
 interface Props extends AgendaItem {
   /** The occurrence shown. Only the task's next one has a check button. */
   dueDate: LocalDate;
+  formatDate?: typeof formatDueDate;
   /** Defined while tasks are being selected, when the whole row is a checkbox. */
   isSelected?: boolean;
   isCompleted?: boolean;
@@ -28,13 +29,22 @@ interface Props extends AgendaItem {
 }
 
 export function TaskRow(props: Props): ReactElement {
-  const { task, area, tank, dueDate, isSelected, isCompleted = false, rowProps } = props;
+  const {
+    task,
+    area,
+    tank,
+    dueDate,
+    formatDate = formatDueDate,
+    isSelected,
+    isCompleted = false,
+    rowProps,
+  } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const weekStart = useAppState((state) => state.settings.weekStart);
   const location = formatLocation(area.name, tank.name);
-  const dateLabel = formatDueDate(dueDate, today);
+  const dateLabel = formatDate(dueDate, today);
   const scheduleLabel = formatShortSchedule(task, weekStart);
   const isOverdue = dueDate < today;
   const isSelecting = isSelected !== undefined;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
 import { Badge, STATUS_BADGES } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
 import { CardSlice } from '../../components/layout/Card';
 import { Row } from '../../components/rows/Row';
 import { ScheduleLine } from '../../components/rows/ScheduleLine';
@@ -12,6 +11,7 @@ import type { Tank, Task } from '../../domain/records';
 import { useAppState, useToday } from '../../hooks/appContext';
 import { useTaskSummary } from '../../hooks/useTaskSummary';
 import { formatDueDate, formatMediumDate } from '../../strings/dates';
+import { NOT_DONE_YET } from '../../strings/phrases';
 import { formatShortSchedule } from '../../strings/schedules';
 
 interface Props {
@@ -29,7 +29,7 @@ export const AreaTaskRow = memo(function AreaTaskRow({ task, tank, isLast }: Pro
   const formatDate = status === 'paused' ? formatMediumDate : formatDueDate;
   const dateLabel = task.nextDueDate && formatDate(task.nextDueDate, today);
   const scheduleLabel = formatShortSchedule(task, weekStart);
-  const lastDone = lastDoneLabel ? `Last done ${lastDoneLabel.toLowerCase()}` : 'Not done yet';
+  const lastDone = lastDoneLabel ? `Last done ${lastDoneLabel.toLowerCase()}` : NOT_DONE_YET;
   return (
     <CardSlice isLast={isLast} dividerAfter="padding">
       <Row
@@ -37,7 +37,6 @@ export const AreaTaskRow = memo(function AreaTaskRow({ task, tank, isLast }: Pro
           .filter(Boolean)
           .join(', ')}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-        trailing={<Icon name="chevron-right" color="textTertiary" />}
       >
         <SplitLine end={<Badge {...badge} />}>
           <Text variant="rowTitle">{task.action}</Text>

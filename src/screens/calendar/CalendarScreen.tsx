@@ -12,6 +12,7 @@ import { getStartOfMonth, type LocalDate } from '../../domain/localDate';
 import { findRecord } from '../../domain/records';
 import { useAppState, usePlan, useToday } from '../../hooks/appContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatDaysUntilDue } from '../../strings/dates';
 import { LOADING_HISTORY } from '../../strings/phrases';
 import { spacing } from '../../theme/tokens';
 import { DayMarks } from './DayMarks';
@@ -89,7 +90,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactElement
           if (!('task' in item)) return <EntryRow entry={item} isLast={isLast} />;
           return (
             <CardSlice isLast={isLast} dividerAfter="check">
-              <TaskRow {...item} />
+              <TaskRow {...item} formatDate={formatDaysUntilDue} />
             </CardSlice>
           );
         }}

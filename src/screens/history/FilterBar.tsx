@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
-import { Chip, ChipBar } from '../../components/controls/Chip';
+import { Chip, ChipGroup } from '../../components/controls/Chip';
 import { OptionSheet, type Option } from '../../components/overlays/OptionSheet';
 import { toAreaOption, toTankOption } from '../../components/overlays/recordOptions';
 import { EMPTY_FILTER, type HistoryFilter, type ResolvedFilter } from '../../domain/historyFilter';
@@ -75,37 +75,34 @@ export function FilterBar({ filter, onChange, onClear }: Props): ReactElement {
   }));
   return (
     <View style={styles.bar}>
-      <View style={styles.chips}>
-        <ChipBar>
-          <FilterChip
-            name="Tank"
-            options={tanks.map(toTankOption)}
-            selectedKey={filter.tank?.id}
-            onChange={(key) => onChange({ ...EMPTY_FILTER, tankId: key })}
-          />
-          <FilterChip
-            name="Area"
-            options={listTankAreas(areas, tankId).map(toAreaOption)}
-            selectedKey={filter.area?.id}
-            isDisabled={tankId === null}
-            onChange={(key) => onChange({ tankId, areaId: key, taskKey: null })}
-          />
-          <FilterChip
-            name="Task"
-            options={taskOptions}
-            selectedKey={filter.taskOption?.key}
-            isDisabled={areaId === null}
-            onChange={(key) => onChange({ tankId, areaId, taskKey: key })}
-          />
-        </ChipBar>
-      </View>
-      {onClear && <Button variant="link" label="Clear" onPress={onClear} style={styles.clear} />}
+      <ChipGroup>
+        <FilterChip
+          name="Tank"
+          options={tanks.map(toTankOption)}
+          selectedKey={filter.tank?.id}
+          onChange={(key) => onChange({ ...EMPTY_FILTER, tankId: key })}
+        />
+        <FilterChip
+          name="Area"
+          options={listTankAreas(areas, tankId).map(toAreaOption)}
+          selectedKey={filter.area?.id}
+          isDisabled={tankId === null}
+          onChange={(key) => onChange({ tankId, areaId: key, taskKey: null })}
+        />
+        <FilterChip
+          name="Task"
+          options={taskOptions}
+          selectedKey={filter.taskOption?.key}
+          isDisabled={areaId === null}
+          onChange={(key) => onChange({ tankId, areaId, taskKey: key })}
+        />
+
+        {onClear && <Button variant="link" label="Clear" onPress={onClear} />}
+      </ChipGroup>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.sm },
-  chips: { flexShrink: 1 },
-  clear: { marginRight: card.inset },
+  bar: { paddingHorizontal: card.inset, paddingBottom: spacing.sm },
 });

@@ -79,7 +79,7 @@ export function HistoryView({ initialFilter }: { initialFilter: HistoryFilter })
               : 'No completed work fits these filters.'
           }
         >
-          <Button variant="accent" label="Clear" onPress={clearAll} />
+          <Button variant="primary" label="Clear" onPress={clearAll} />
         </EmptyPage>
       );
     }

@@ -20,7 +20,6 @@ import { useActions, usePlan, useToday } from '../../hooks/appContext';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../strings/phrases';
-import { spacing } from '../../theme/tokens';
 import { PlannedTaskRow } from './PlannedTaskRow';
 
 interface Values {
@@ -82,10 +81,10 @@ export function RoutineFormScreen({ navigation, route }: ScreenProps<'RoutineFor
       {[...tasksByArea].map(([areaName, tasks]) => (
         <View key={areaName}>
           <View style={styles.areaHeading}>
-            <AreaTile areaName={areaName} />
             <Text role="heading" variant="heading">
               {areaName}
             </Text>
+            <AreaTile areaName={areaName} />
           </View>
           {tasks.map((task) => (
             <PlannedTaskRow
@@ -108,7 +107,6 @@ const styles = StyleSheet.create({
   areaHeading: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    marginLeft: -spacing.xsm,
+    justifyContent: 'space-between',
   },
 });

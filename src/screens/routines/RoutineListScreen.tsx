@@ -5,7 +5,6 @@ import { TankCover } from '../../components/covers/TankCover';
 import { Card } from '../../components/layout/Card';
 import { BackBar, Screen, ScreenHeader, useScrollEndPadding } from '../../components/layout/Screen';
 import { Row } from '../../components/rows/Row';
-import { SplitLine } from '../../components/rows/SplitLine';
 import { Text } from '../../components/Text';
 import { findRecord } from '../../domain/records';
 import { ROUTINES } from '../../domain/routines';
@@ -34,17 +33,12 @@ export function RoutineListScreen({ navigation, route }: ScreenProps<'RoutineLis
               leading={<TankCover coverId={coverId} style={styles.thumbnail} />}
               style={styles.row}
             >
-              <SplitLine
-                end={
-                  <Text variant="meta" color="textTertiary">
-                    {formatCount(tasks.length, 'task')}
-                  </Text>
-                }
-              >
-                <Text variant="strip">{name}</Text>
-              </SplitLine>
+              <Text variant="strip">{name}</Text>
               <Text variant="meta" color="textSecondary">
                 {summary}
+              </Text>
+              <Text variant="label" color="link">
+                {formatCount(tasks.length, 'task')}
               </Text>
             </Row>
           </Card>
@@ -55,7 +49,7 @@ export function RoutineListScreen({ navigation, route }: ScreenProps<'RoutineLis
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: spacing.xs, marginBottom: spacing.xs },
+  card: { marginTop: spacing.xs, marginBottom: spacing.xs },
   row: { paddingLeft: card.rowPadding },
   thumbnail: { width: size.thumbnailWidth, height: size.thumbnailWidth, borderRadius: radius.md },
 });

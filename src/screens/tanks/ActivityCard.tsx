@@ -94,13 +94,11 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minHeight: spacing.xs,
     borderRadius: spacing.xs,
-    backgroundColor: colors.doneOutline,
-  },
-  currentBar: {
-    borderWidth: border.thick,
+    borderWidth: border.thin,
     borderColor: colors.doneOutline,
-    backgroundColor: colors.tones.dueToday.background,
+    backgroundColor: colors.done,
   },
+  currentBar: { backgroundColor: colors.tones.dueToday.background },
   emptyBar: { borderWidth: 0, backgroundColor: colors.divider },
   axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: spacing.xs },
 }));

@@ -59,11 +59,11 @@ export function CompletionOutcome({ tasks, input, onCountsForTodayChange }: Prop
         )}
         {nextDueDate ? (
           <DateLine
-            label={singleTask ? 'Next due' : 'First due again'}
+            label={singleTask ? 'Next due' : 'Next one due'}
             value={formatMediumDate(nextDueDate, today)}
           />
         ) : (
-          <DateLine label="One-time, so" value="not due again" />
+          <DateLine label="One-time work is" value="not due again" />
         )}
       </Callout>
       {dueAgainCount > 0 && (

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CheckMark } from '../../components/controls/CheckMark';
 import { CardMessage, CardSlice, CardStrip, StripButton } from '../../components/layout/Card';
 import { Row } from '../../components/rows/Row';
+import { SplitLine } from '../../components/rows/SplitLine';
 import { Text } from '../../components/Text';
+import { listTaskEntries } from '../../domain/entryLog';
 import type { CompletionEntry, Task } from '../../domain/records';
-import { computeDaysLate } from '../../domain/statistics';
+import { computeDaysLate, computeTypicalGap } from '../../domain/statistics';
 import { toLocalDate } from '../../domain/timeZone';
 import { useAppState, useToday } from '../../hooks/appContext';
 import { formatDaysLate, formatShortDate } from '../../strings/dates';
-import { LOADING_HISTORY, NO_COMPLETED_WORK } from '../../strings/phrases';
+import { formatCount, LOADING_HISTORY, NO_COMPLETED_WORK } from '../../strings/phrases';
+import { spacing } from '../../theme/tokens';
 
 const RECENT_ENTRY_COUNT = 5;
 
@@ -42,15 +46,30 @@ function RecentEntryRow({ entry }: { entry: CompletionEntry }): ReactElement {
   );
 }
 
-interface Props {
-  task: Task;
-  /** All of the task's entries, newest first. */
-  entries: readonly CompletionEntry[];
+function Statistics({ entries }: { entries: readonly CompletionEntry[] }): ReactElement {
+  const timeZone = useAppState((state) => state.timeZone);
+  const typicalGap = useMemo(() => computeTypicalGap(entries, timeZone), [entries, timeZone]);
+  const gapLabel = typicalGap === null ? null : `Typically ${formatCount(typicalGap, 'day')} apart`;
+  return (
+    <CardSlice isLast={false} dividerAfter="padding" style={styles.statistics}>
+      <SplitLine
+        end={
+          <Text variant="label" color="textSecondary">
+            {gapLabel}
+          </Text>
+        }
+      >
+        <Text variant="strip">{`Done ${formatCount(entries.length, 'time')}`}</Text>
+      </SplitLine>
+    </CardSlice>
+  );
 }
 
-export function RecentWorkCard({ task, entries }: Props): ReactElement {
+export function RecentWorkCard({ task }: { task: Task }): ReactElement {
   const navigation = useNavigation();
   const isHistoryLoaded = useAppState((state) => state.isHistoryLoaded);
+  const completions = useAppState((state) => state.completions);
+  const entries = useMemo(() => listTaskEntries(completions, task.id), [completions, task.id]);
   const recentEntries = entries.slice(0, RECENT_ENTRY_COUNT);
   const filter = { tankId: task.tankId, areaId: task.areaId, taskKey: task.id };
   return (
@@ -67,6 +86,7 @@ export function RecentWorkCard({ task, entries }: Props): ReactElement {
       {entries.length === 0 && (
         <CardMessage>{isHistoryLoaded ? NO_COMPLETED_WORK : LOADING_HISTORY}</CardMessage>
       )}
+      {entries.length > 0 && isHistoryLoaded && <Statistics entries={entries} />}
       {recentEntries.map((entry, index) => (
         <CardSlice key={entry.id} isLast={index === recentEntries.length - 1} dividerAfter="check">
           <RecentEntryRow entry={entry} />
@@ -75,3 +95,7 @@ export function RecentWorkCard({ task, entries }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  statistics: { paddingHorizontal: spacing.md, paddingVertical: spacing.smd },
+});

@@ -14,7 +14,7 @@ import {
 import { useAppState, useToday } from '../../hooks/appContext';
 import { formatShortDate } from '../../strings/dates';
 import { formatList } from '../../strings/phrases';
-import { formatSchedule } from '../../strings/schedules';
+import { formatRepeatBasis, formatSchedule } from '../../strings/schedules';
 
 const PREVIEW_DATE_COUNT = 3;
 
@@ -38,7 +38,9 @@ export function SchedulePreview({ input, task }: Props): ReactElement | null {
   return (
     <Callout tone="preview">
       <Text variant="noteStrong" tone="preview">
-        {formatSchedule(schedule, weekStart)}
+        {[formatSchedule(schedule, weekStart), formatRepeatBasis(schedule)]
+          .filter(Boolean)
+          .join(' ')}
       </Text>
       <Text variant="note" tone="preview">
         {dueDate

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
@@ -10,10 +10,9 @@ import { DeleteDialog } from '../../components/overlays/DeleteDialog';
 import { OverflowMenu } from '../../components/overlays/OverflowMenu';
 import { PostponeSheet } from '../../components/overlays/PostponeSheet';
 import { canSkip } from '../../domain/changes/rescheduling';
-import { listTaskEntries } from '../../domain/entryLog';
 import { findRecord } from '../../domain/records';
 import { isOpenTask } from '../../domain/taskStatus';
-import { useActions, useAppState, usePlan } from '../../hooks/appContext';
+import { useActions, usePlan } from '../../hooks/appContext';
 import { useInlineWrite } from '../../hooks/useInlineWrite';
 import { useRouteRecord } from '../../hooks/useRouteRecord';
 import type { ScreenProps } from '../../navigation/routes';
@@ -39,8 +38,7 @@ export function TaskDetailScreen({
   const task = useRouteRecord(findRecord(plan.tasks, taskId));
   const area = findRecord(plan.areas, task?.areaId);
   const tank = findRecord(plan.tanks, task?.tankId);
-  const completions = useAppState((state) => state.completions);
-  const entries = useMemo(() => listTaskEntries(completions, taskId), [completions, taskId]);
+
   const [postponedIds, setPostponedIds] = useState<readonly string[]>();
   const [isDeleting, setIsDeleting] = useState(false);
   if (!task || !area || !tank) return null;
@@ -73,7 +71,7 @@ export function TaskDetailScreen({
         />
       </BackBar>
       <ScrollView contentContainerStyle={endPadding}>
-        <TaskFacts task={task} area={area} tank={tank} entries={entries} />
+        <TaskFacts task={task} area={area} tank={tank} />
         {task.status === 'active' && (
           <ButtonRow style={styles.buttons}>
             {isOpen && canSkip(task) && (
@@ -95,7 +93,7 @@ export function TaskDetailScreen({
             <Button variant="card" icon="pause" label="Pause" onPress={() => setPaused(true)} />
           </ButtonRow>
         )}
-        <RecentWorkCard task={task} entries={entries} />
+        <RecentWorkCard task={task} />
       </ScrollView>
       {isOpen && (
         <Footer>

@@ -1,69 +1,36 @@
-import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, STATUS_BADGES } from '../../components/Badge';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { Card } from '../../components/layout/Card';
 import { Text } from '../../components/Text';
-import type { CompletionEntry } from '../../domain/records';
-import { computeTypicalGap } from '../../domain/statistics';
 import type { LocatedTask } from '../../domain/taskStatus';
 import { useAppState, useToday } from '../../hooks/appContext';
 import { useTaskSummary } from '../../hooks/useTaskSummary';
 import { formatRelativeDate } from '../../strings/dates';
-import { formatCount, formatLocation } from '../../strings/phrases';
-import { formatSchedule } from '../../strings/schedules';
+import { formatLocation, NOT_DONE_YET } from '../../strings/phrases';
+import { formatRepeatBasis, formatSchedule } from '../../strings/schedules';
 import { card, spacing } from '../../theme/tokens';
 
-interface Props extends LocatedTask {
-  /** All of the task's entries, newest first. */
-  entries: readonly CompletionEntry[];
-}
+/** A longer action is set in the smaller title size. */
+const MAX_LARGE_TITLE_LENGTH = 24;
 
-/** The heading of Task Detail and its card of figures. */
-export function TaskFacts({ task, area, tank, entries }: Props): ReactElement {
+/** The heading of Task Detail and its card of dates. */
+export function TaskFacts({ task, area, tank }: LocatedTask): ReactElement {
   const today = useToday();
-  const timeZone = useAppState((state) => state.timeZone);
   const weekStart = useAppState((state) => state.settings.weekStart);
-  const isHistoryLoaded = useAppState((state) => state.isHistoryLoaded);
   const { status, lastDoneLabel } = useTaskSummary(task, tank);
-  const typicalGap = useMemo(() => computeTypicalGap(entries, timeZone), [entries, timeZone]);
-
-  const facts: ComponentProps<typeof FieldRow>[] = [];
-  if (task.nextDueDate !== null) {
-    const value = formatRelativeDate(task.nextDueDate, today);
-    facts.push({
-      icon: 'calendar-blank-outline',
-      label: 'Next due',
-      value,
-      valueColor: status === 'overdue' ? 'error' : 'text',
-    });
-  }
-  facts.push(
-    { icon: 'repeat', label: 'Schedule', value: formatSchedule(task, weekStart) },
-    { icon: 'check', label: 'Last done', value: lastDoneLabel ?? 'Not done yet' },
-  );
-  if (isHistoryLoaded && entries.length > 0) {
-    facts.push({
-      icon: 'pound',
-      label: 'Times done',
-      value: entries.length.toLocaleString('en-US'),
-    });
-  }
-  if (isHistoryLoaded && typicalGap !== null) {
-    facts.push({
-      icon: 'timelapse',
-      label: 'Typically',
-      value: `${formatCount(typicalGap, 'day')} apart`,
-    });
-  }
-
   const isPausedByTank = status === 'paused' && task.status === 'active';
   return (
     <>
       <View style={styles.heading}>
         <Badge {...STATUS_BADGES[status]} {...(isPausedByTank && { label: 'Tank paused' })} />
-        <Text role="heading" variant="title" style={styles.line}>
+        <Text
+          role="heading"
+          variant={task.action.length > MAX_LARGE_TITLE_LENGTH ? 'detailTitle' : 'title'}
+          style={styles.line}
+        >
           {task.action}
         </Text>
         <Text variant="note" color="textSecondary" style={styles.line}>
@@ -71,13 +38,26 @@ export function TaskFacts({ task, area, tank, entries }: Props): ReactElement {
         </Text>
       </View>
       <Card style={styles.card}>
-        {facts.map((fact, index) => (
+        {task.nextDueDate !== null && (
           <FieldRow
-            key={fact.label}
-            {...fact}
-            isLast={index === facts.length - 1 && task.instructions === null}
+            icon="calendar-blank-outline"
+            label="Next due"
+            value={formatRelativeDate(task.nextDueDate, today)}
+            valueColor={status === 'overdue' ? 'error' : 'text'}
           />
-        ))}
+        )}
+        <FieldRow
+          icon="repeat"
+          label="Schedule"
+          value={formatSchedule(task, weekStart)}
+          caption={formatRepeatBasis(task)}
+        />
+        <FieldRow
+          icon="check"
+          label="Last done"
+          value={lastDoneLabel ?? NOT_DONE_YET}
+          isLast={task.instructions === null}
+        />
         {task.instructions !== null && (
           <Text variant="note" color="textSecondary" style={styles.instructions}>
             {task.instructions}

@@ -29,7 +29,7 @@ export function NothingDue({ tank, isFiltered, nextItem }: Props): ReactElement 
       <EmptyState
         coverId={tank.coverId}
         title="Nothing due"
-        message="Add a task of your own, or start from a ready-made routine."
+        message="Add a task of your own, or begin with a starter routine."
       >
         <Button
           variant="primary"
@@ -46,7 +46,7 @@ export function NothingDue({ tank, isFiltered, nextItem }: Props): ReactElement 
     );
   }
   const message = nextItem
-    ? `Next is ${nextItem.task.action} (${formatLocation(nextItem.area.name, nextItem.tank.name)}), due ${formatInlineDate(nextItem.task.nextDueDate, today)}.`
+    ? `Next due ${formatInlineDate(nextItem.task.nextDueDate, today)}: ${nextItem.task.action}\n${formatLocation(nextItem.area.name, nextItem.tank.name)}`
     : 'Every task is paused or done.';
   return <EmptyState coverId={tank.coverId} title="Nothing due" message={message} />;
 }

@@ -88,12 +88,13 @@ export function SwipeableRow({
         if (direction === SwipeDirection.RIGHT) runAction(immediateAction);
       }}
     >
-      {children}
+      <View style={isSwiped && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   panel: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
 });

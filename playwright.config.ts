@@ -12,7 +12,12 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e',
+      testMatch: 'screenshots.ts',
+      use: { deviceScaleFactor: 2 },
+    },
     { name: 'bench', testDir: 'bench', testMatch: 'screens.bench.ts' },
   ],
   use: {

@@ -16,7 +16,10 @@ for (const { prefix, viewport, states } of SCREENS) {
         await page.emulateMedia({ colorScheme });
         await openState(page, state);
         // The browser's focus ring does not exist on a phone.
-        await page.screenshot({ path: `dist/screenshots/${fileName}`, style: '* { outline: none !important }' });
+        await page.screenshot({
+          path: `dist/screenshots/${fileName}`,
+          style: '* { outline: none !important }',
+        });
       });
     }
   }

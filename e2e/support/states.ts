@@ -24,7 +24,9 @@ const scrollToEnd: Step = async (page) => {
 };
 const addTank: Step = (page) => createTank(page, 'Office nano');
 const swipeLeft: Step = async (page) => {
-  await getControls(page, /^Water Change, /).first().waitFor();
+  await getControls(page, /^Water Change, /)
+    .first()
+    .waitFor();
   await swipeRow(page, /^Water Change, /, -200);
 };
 
@@ -61,8 +63,19 @@ export const STATES: Record<string, State> = {
   'tanks-compact': ['many-tanks', 'Tanks'],
   'tanks-paused': ['sample', ...TANK, 'More', 'Pause tank', 'Back'],
   'tank-form': ['empty', 'Create Tank'],
-  'tank-form-invalid': ['empty', 'Create Tank', fillStep('Description', 'Planted. '.repeat(60)), 'Save'],
-  'tank-form-failed-save': ['write-error', 'Tanks', 'New tank', fillStep('Name', 'Office nano'), 'Save'],
+  'tank-form-invalid': [
+    'empty',
+    'Create Tank',
+    fillStep('Description', 'Planted. '.repeat(60)),
+    'Save',
+  ],
+  'tank-form-failed-save': [
+    'write-error',
+    'Tanks',
+    'New tank',
+    fillStep('Name', 'Office nano'),
+    'Save',
+  ],
   'tank-form-discard': ['empty', 'Create Tank', fillStep('Name', 'Office nano'), 'Cancel'],
   'tank-form-duplicate': ['sample', ...TANK, 'More', 'Duplicate tank'],
   'tank-detail': ['sample', ...TANK],
@@ -81,7 +94,16 @@ export const STATES: Record<string, State> = {
   'area-detail-empty': ['sample', ...TANK, /^Decorations, /],
   'area-detail-menu': ['sample', ...AREA, 'More'],
   'area-delete': ['sample', ...AREA, 'More', 'Delete area'],
-  'task-form': ['empty', addTank, /^Glass, /, 'Add task', 'Glass Check', 'Weekly', 'Monday', 'Thursday'],
+  'task-form': [
+    'empty',
+    addTank,
+    /^Glass, /,
+    'Add task',
+    'Glass Check',
+    'Weekly',
+    'Monday',
+    'Thursday',
+  ],
   'task-form-blank': ['sample', 'New task'],
   'task-form-tank': ['sample', 'New task', /^Tank, /],
   'task-form-area': ['sample', 'New task', /^Tank, /, 'Living room'],
@@ -91,13 +113,34 @@ export const STATES: Record<string, State> = {
   'task-detail': ['sample', ...TASK],
   'task-detail-menu': ['sample', ...TASK, 'More'],
   'task-detail-paused': ['sample', ...TASK, 'Pause'],
-  'task-detail-done': ['sample', ...NEW_TASK, 'Cleaning', 'One-time', 'Save', 'Mark complete', 'Confirm'],
+  'task-detail-done': [
+    'sample',
+    ...NEW_TASK,
+    'Cleaning',
+    'One-time',
+    'Save',
+    'Mark complete',
+    'Confirm',
+  ],
   'task-delete': ['sample', ...TASK, 'More', 'Delete task'],
   complete: ['sample', ...COMPLETE, fillStep('Note', '35 L out, vacuumed the front left corner')],
   'complete-many': ['sample', ...SELECT, 'Complete'],
-  'complete-due-again': ['sample', ...NEW_TASK, 'Glass Check', /^Start date/, /January 14/, 'Save', 'Mark complete'],
+  'complete-due-again': [
+    'sample',
+    ...NEW_TASK,
+    'Glass Check',
+    /^Start date/,
+    /January 14/,
+    'Save',
+    'Mark complete',
+  ],
   'complete-invalid': ['sample', ...COMPLETE, /^Date, /, /January 17/, 'Confirm'],
-  'complete-failed-save': ['write-error', ...COMPLETE, fillStep('Note', 'Rinsed sponge'), 'Confirm'],
+  'complete-failed-save': [
+    'write-error',
+    ...COMPLETE,
+    fillStep('Note', 'Rinsed sponge'),
+    'Confirm',
+  ],
   history: ['sample', 'History'],
   'history-loading': ['slow-read', 'History'],
   'history-empty': ['empty', 'History'],
@@ -132,7 +175,10 @@ function listLongNameStates(variant: string, phrase: string): [string, State][] 
     history: ['History', 'Tank', new RegExp(`^${phrase}[^,]*$`)],
     'entry-detail': ['History', row],
   };
-  return Object.entries(states).map(([name, steps]) => [`${name}-${variant}`, ['long-names', ...steps]]);
+  return Object.entries(states).map(([name, steps]) => [
+    `${name}-${variant}`,
+    ['long-names', ...steps],
+  ]);
 }
 
 /** States for a 320 x 568 screen: the longest allowed names, and the widest rows of controls. */
@@ -155,7 +201,8 @@ export const SMALL_SCREEN_STATES: Record<string, State> = {
 export async function openState(page: Page, [scenario, ...steps]: State): Promise<void> {
   await openApp(page, scenario);
   await page.getByRole('heading').first().waitFor();
-  for (const step of steps) await (typeof step === 'function' ? step(page) : pressControls(page, step));
+  for (const step of steps)
+    await (typeof step === 'function' ? step(page) : pressControls(page, step));
   // Moves the pointer off the controls, because a phone has no hover state.
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_TIME);

@@ -1,9 +1,27 @@
-import { buildArea, buildEntry, buildIntervalSchedule, buildTask, buildWeeklySchedule, getTimestamp, NO_RECORDS, REEF, SATURDAY, TODAY, TWO_TANKS } from '../support/builders';
-import { expectNoText, expectText, fillField, getControl, listControlNames, listHeadings, pressControls, renderApp } from '../support/renderApp';
-
-const COMPLETE_CLEANING = 'Complete Cleaning, Glass in Living room';
-const OPEN_TANK = ['Tanks', /^Living room, /];
-const OPEN_TASK = [...OPEN_TANK, /^Glass, /, /^Cleaning, /];
+import {
+  buildArea,
+  buildEntry,
+  buildIntervalSchedule,
+  buildTask,
+  buildWeeklySchedule,
+  getTimestamp,
+  NO_RECORDS,
+  REEF,
+  SATURDAY,
+  TODAY,
+  TWO_TANKS,
+} from '../support/builders';
+import { CHECK_BUTTON, OPEN_TANK, OPEN_TASK } from '../support/controlNames';
+import {
+  expectNoText,
+  expectText,
+  fillField,
+  getControl,
+  listControlNames,
+  listHeadings,
+  pressControls,
+  renderApp,
+} from '../support/renderApp';
 
 test('1. a fresh install shows "No tanks yet" with Create Tank', async () => {
   await renderApp(NO_RECORDS);
@@ -21,7 +39,9 @@ test('2. a new tank with all suggested areas lists the 6 areas', async () => {
 
   expect(listHeadings()).toContain('Living room 120L');
   expect(listControlNames(/, No tasks$/)).toEqual(
-    ['Glass', 'Filter', 'Lighting', 'Decorations', 'Plants', 'Equipment'].map((name) => `${name}, No tasks`),
+    ['Glass', 'Filter', 'Lighting', 'Decorations', 'Plants', 'Equipment'].map(
+      (name) => `${name}, No tasks`,
+    ),
   );
 });
 
@@ -51,7 +71,7 @@ test('5. a Saturday task three weeks late is overdue, then moves to the next Sat
   const { repository } = await renderApp({ tasks: [task] });
   expect(listHeadings()).toEqual(['Today', 'Overdue']);
 
-  await pressControls(COMPLETE_CLEANING, 'Confirm');
+  await pressControls(CHECK_BUTTON, 'Confirm');
 
   expect(getControl('Cleaning, Glass in Living room, Sat, Jan 16, Every Sat')).toBeOnTheScreen();
   expect(repository.collections.tasks).toMatchObject([{ nextDueDate: '2027-01-16' }]);
@@ -59,9 +79,11 @@ test('5. a Saturday task three weeks late is overdue, then moves to the next Sat
 });
 
 test('6. a completed one-time task is done, leaves Today and is in History with its note', async () => {
-  const { repository } = await renderApp({ tasks: [buildTask({ scheduleType: 'once', startDate: TODAY })] });
+  const { repository } = await renderApp({
+    tasks: [buildTask({ scheduleType: 'once', startDate: TODAY })],
+  });
 
-  await pressControls(COMPLETE_CLEANING);
+  await pressControls(CHECK_BUTTON);
   await fillField('Note', 'Rinsed sponge');
   await pressControls('Confirm');
 
@@ -72,7 +94,10 @@ test('6. a completed one-time task is done, leaves Today and is in History with 
 });
 
 test('7. a monthly task from Jan 31 is next due on Feb 28', async () => {
-  const task = buildTask({ ...buildIntervalSchedule(1, 'month', '2027-01-31'), nextDueDate: '2027-01-31' });
+  const task = buildTask({
+    ...buildIntervalSchedule(1, 'month', '2027-01-31'),
+    nextDueDate: '2027-01-31',
+  });
   const { repository } = await renderApp({ tasks: [task] }, { now: getTimestamp('2027-01-31') });
 
   await pressControls(/^Cleaning, /, 'Mark complete', 'Confirm');
@@ -82,11 +107,24 @@ test('7. a monthly task from Jan 31 is next due on Feb 28', async () => {
 });
 
 test("8. filtering by tank and area shows only that area's entries and tasks", async () => {
-  const trimming = { taskId: 'trim', areaId: 'plants', actionSnapshot: 'Plant Trimming', areaNameSnapshot: 'Plants' };
+  const trimming = {
+    taskId: 'trim',
+    areaId: 'plants',
+    actionSnapshot: 'Plant Trimming',
+    areaNameSnapshot: 'Plants',
+  };
   await renderApp({
     tanks: TWO_TANKS.tanks,
-    areas: [buildArea(), buildArea({ id: 'plants', name: 'Plants' }), buildArea({ id: REEF.areaId, tankId: REEF.tankId, name: 'Plants' })],
-    tasks: [buildTask(), buildTask({ id: 'trim', areaId: 'plants', action: 'Plant Trimming' }), buildTask({ id: 'prune', ...REEF, action: 'Pruning' })],
+    areas: [
+      buildArea(),
+      buildArea({ id: 'plants', name: 'Plants' }),
+      buildArea({ id: REEF.areaId, tankId: REEF.tankId, name: 'Plants' }),
+    ],
+    tasks: [
+      buildTask(),
+      buildTask({ id: 'trim', areaId: 'plants', action: 'Plant Trimming' }),
+      buildTask({ id: 'prune', ...REEF, action: 'Pruning' }),
+    ],
     entries: [
       buildEntry('2027-01-08'),
       buildEntry('2027-01-09', trimming),
@@ -96,7 +134,9 @@ test("8. filtering by tank and area shows only that area's entries and tasks", a
 
   await pressControls('History', 'Tank', 'Living room', 'Area', 'Plants');
 
-  expect(listControlNames(/ in .*AM$/)).toEqual(['Plant Trimming, Plants in Living room, 10:00 AM']);
+  expect(listControlNames(/ in .*AM$/)).toEqual([
+    'Plant Trimming, Plants in Living room, 10:00 AM',
+  ]);
   await pressControls('Task');
   expect(listControlNames(/, Daily$/)).toEqual(['Plant Trimming, Daily']);
 });
@@ -108,7 +148,9 @@ test('9. the 3 entries of a deleted task stay in History with their labels', asy
   await pressControls(/^Cleaning, /, 'More', 'Delete task', 'Delete task', 'History');
 
   expect(repository.collections.tasks).toEqual([]);
-  expect(listControlNames(/^Cleaning, /)).toEqual(Array(3).fill('Cleaning, Glass in Living room, 10:00 AM'));
+  expect(listControlNames(/^Cleaning, /)).toEqual(
+    Array(3).fill('Cleaning, Glass in Living room, 10:00 AM'),
+  );
 });
 
 test('10. deleting a tank removes its tasks from Today and its entries from History', async () => {
@@ -124,7 +166,7 @@ test('10. deleting a tank removes its tasks from Today and its entries from Hist
 test('11. a completion time tomorrow blocks Confirm with a message', async () => {
   const { repository } = await renderApp({ tasks: [buildTask()] });
 
-  await pressControls(COMPLETE_CLEANING, 'Date, Today', 'Tuesday, January 12', 'Confirm');
+  await pressControls(CHECK_BUTTON, 'Date, Today', 'Tuesday, January 12', 'Confirm');
 
   expectText("The date and time can't be in the future");
   expect(repository.commitCount).toBe(0);

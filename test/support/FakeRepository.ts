@@ -43,7 +43,11 @@ export class FakeRepository implements Repository {
   async loadEntryBatch() {
     await this.delayRead();
     const entries = this.unreadEntries.splice(-this.entryBatchSize);
-    return { entries, unreadableChunkCount: this.unreadableChunkCount, isLast: this.unreadEntries.length === 0 };
+    return {
+      entries,
+      unreadableChunkCount: this.unreadableChunkCount,
+      isLast: this.unreadEntries.length === 0,
+    };
   }
 
   async commitChangeSet(changeSet: ChangeSet) {

@@ -110,7 +110,8 @@ export class PhoneStorage implements KeyValueStorage {
     const { fault } = this;
     const stepIndex = this.stepCount;
     this.stepCount += 1;
-    const isFaulty = fault?.kind === 'crash' ? stepIndex >= fault.stepIndex : stepIndex === fault?.stepIndex;
+    const isFaulty =
+      fault?.kind === 'crash' ? stepIndex >= fault.stepIndex : stepIndex === fault?.stepIndex;
     if (!isFaulty || fault?.kind === 'rejectAfterEffect') effect();
     if (isFaulty) throw new Error(`Injected ${fault?.kind} at step ${stepIndex}`);
   }

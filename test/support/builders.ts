@@ -2,7 +2,14 @@ import { createIdGenerator } from '../../dev/data/random';
 import { applyChangeSet, type AppData, type WriteContext } from '../../src/domain/appData';
 import { insertRecords, type ChangeSet } from '../../src/domain/changeSet';
 import { applyEntryChanges, filterEntries } from '../../src/domain/entryLog';
-import { DEFAULT_SETTINGS, type Area, type CompletionEntry, type Settings, type Tank, type Task } from '../../src/domain/records';
+import {
+  DEFAULT_SETTINGS,
+  type Area,
+  type CompletionEntry,
+  type Settings,
+  type Tank,
+  type Task,
+} from '../../src/domain/records';
 import type { IntervalUnit, Schedule } from '../../src/domain/schedule';
 import { createBlankTaskInput } from '../../src/domain/taskInput';
 import type { TaskInput } from '../../src/domain/validation';
@@ -20,23 +27,52 @@ export function getTimestamp(date: string, time = '10:00') {
 }
 
 export function buildSchedule(fields: Partial<Schedule> = {}): Schedule {
-  return { scheduleType: 'daily', startDate: '2026-01-01', weekdays: [], intervalN: null, intervalUnit: null, repeatFrom: 'dueDate', ...fields };
+  return {
+    scheduleType: 'daily',
+    startDate: '2026-01-01',
+    weekdays: [],
+    intervalN: null,
+    intervalUnit: null,
+    repeatFrom: 'dueDate',
+    ...fields,
+  };
 }
 
 export function buildWeeklySchedule(...weekdays: number[]) {
   return buildSchedule({ scheduleType: 'weekly', weekdays });
 }
 
-export function buildIntervalSchedule(intervalN: number, intervalUnit: IntervalUnit, startDate: string) {
+export function buildIntervalSchedule(
+  intervalN: number,
+  intervalUnit: IntervalUnit,
+  startDate: string,
+) {
   return buildSchedule({ scheduleType: 'interval', intervalN, intervalUnit, startDate });
 }
 
 export function buildTank(fields: Partial<Tank> = {}): Tank {
-  return { id: 'tank', name: 'Living room', description: null, coverId: 'planted', isPaused: false, createdAt: 1, updatedAt: 1, ...fields };
+  return {
+    id: 'tank',
+    name: 'Living room',
+    description: null,
+    coverId: 'planted',
+    isPaused: false,
+    createdAt: 1,
+    updatedAt: 1,
+    ...fields,
+  };
 }
 
 export function buildArea(fields: Partial<Area> = {}): Area {
-  return { id: 'area', tankId: 'tank', name: 'Glass', isPreset: true, sortOrder: 0, createdAt: 1, ...fields };
+  return {
+    id: 'area',
+    tankId: 'tank',
+    name: 'Glass',
+    isPreset: true,
+    sortOrder: 0,
+    createdAt: 1,
+    ...fields,
+  };
 }
 
 /** By default a daily task that is due today. */
@@ -99,7 +135,10 @@ export const REEF = { tankId: 'reef', areaId: 'reef-area' };
 /** "Glass in Living room" and "Sump in Reef". Spread `REEF` into a record to put it in the second. */
 export const TWO_TANKS = {
   tanks: [buildTank(), buildTank({ id: 'reef', name: 'Reef', coverId: 'reef' })],
-  areas: [buildArea(), buildArea({ id: 'reef-area', tankId: 'reef', name: 'Sump', isPreset: false })],
+  areas: [
+    buildArea(),
+    buildArea({ id: 'reef-area', tankId: 'reef', name: 'Sump', isPreset: false }),
+  ],
 };
 
 export function buildLog(entries: readonly CompletionEntry[]) {
@@ -107,8 +146,20 @@ export function buildLog(entries: readonly CompletionEntry[]) {
 }
 
 export function buildData(records: Records = {}): AppData {
-  const { tanks = [buildTank()], areas = [buildArea()], tasks = [], entries = [], settings } = records;
-  return { tanks, areas, tasks, completions: buildLog(entries), settings: { ...DEFAULT_SETTINGS, ...settings } };
+  const {
+    tanks = [buildTank()],
+    areas = [buildArea()],
+    tasks = [],
+    entries = [],
+    settings,
+  } = records;
+  return {
+    tanks,
+    areas,
+    tasks,
+    completions: buildLog(entries),
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+  };
 }
 
 export function listEntries(data: Pick<AppData, 'completions'>) {

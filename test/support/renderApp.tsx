@@ -3,7 +3,14 @@ import { TextInput } from 'react-native';
 
 import { App } from '../../src/App';
 import type { AppServices, TimePickerProps } from '../../src/services';
-import { buildInsertion, createId, getTimestamp, PROCESS_TIME_ZONE, TODAY, type Records } from './builders';
+import {
+  buildInsertion,
+  createId,
+  getTimestamp,
+  PROCESS_TIME_ZONE,
+  TODAY,
+  type Records,
+} from './builders';
 import { FakeRepository } from './FakeRepository';
 
 type Name = string | RegExp;
@@ -14,7 +21,8 @@ const PRESSABLE_ROLES = /^(button|radio|checkbox|tab|menuitem)$/;
 
 /** Takes a time typed as HH:MM. */
 function FakeTimePicker({ onChange }: TimePickerProps) {
-  const parseTime = (text: string) => onChange(Number(text.slice(0, 2)) * 60 + Number(text.slice(3)));
+  const parseTime = (text: string) =>
+    onChange(Number(text.slice(0, 2)) * 60 + Number(text.slice(3)));
   return <TextInput aria-label="Time picker" onChangeText={parseTime} />;
 }
 
@@ -40,7 +48,11 @@ export async function renderApp(records: Records = {}, options: Options = {}) {
   const services = {
     repository,
     createId,
-    clock: { getNow: () => Date.now(), getTimeZone: () => phone.timeZone, uses24HourClock: () => phone.uses24HourClock },
+    clock: {
+      getNow: () => Date.now(),
+      getTimeZone: () => phone.timeZone,
+      uses24HourClock: () => phone.uses24HourClock,
+    },
     appVersion: '9.9.9',
     playHaptic: jest.fn(),
     setNativeAppearance: jest.fn(),

@@ -3,7 +3,15 @@ import type { KeyValueStorage } from '../../src/storage/keyValueStorage';
 import type { Repository } from '../../src/storage/repository';
 import { createAppStore, type AppStore } from '../../src/store/createAppStore';
 import type { StoreServices } from '../../src/store/state';
-import { buildInsertion, createId, getTimestamp, listEntries, PROCESS_TIME_ZONE, TODAY, type Records } from './builders';
+import {
+  buildInsertion,
+  createId,
+  getTimestamp,
+  listEntries,
+  PROCESS_TIME_ZONE,
+  TODAY,
+  type Records,
+} from './builders';
 import { PhoneStorage } from './PhoneStorage';
 
 export const FIXED_CLOCK = {
@@ -35,7 +43,15 @@ export async function createStorage(records: Records) {
 export function getSnapshot(store: AppStore) {
   const state = store.getState();
   const { loadStatus, hasUnreadableEntries, tanks, areas, tasks, settings } = state;
-  return { loadStatus, hasUnreadableEntries, tanks, areas, tasks, settings, entries: listEntries(state) };
+  return {
+    loadStatus,
+    hasUnreadableEntries,
+    tanks,
+    areas,
+    tasks,
+    settings,
+    entries: listEntries(state),
+  };
 }
 
 /** Returns the snapshot that a new process loads from `storage`. */

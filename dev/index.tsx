@@ -20,6 +20,9 @@ const servicesPromise = scenarioName
   ? createScenarioServices(scenarioName, baseServices)
   : Promise.resolve(baseServices);
 
+// The screen benchmark measures start-up from this mark, which leaves out generating the data.
+void servicesPromise.then(() => performance.mark('services-ready'));
+
 function DevApp(): ReactElement {
   return <App services={use(servicesPromise)} />;
 }

@@ -6,7 +6,7 @@ import { createTank, fillField, getControls, openApp, pressControls, swipeRow } 
 type Step = string | RegExp | ((page: Page) => Promise<unknown>);
 
 /** The dev scenario to open, then the steps that lead to the state. */
-export type State = [scenario: string, ...steps: Step[]];
+type State = [scenario: string, ...steps: Step[]];
 
 /** Longer than every animation. */
 const SETTLE_TIME = 900;

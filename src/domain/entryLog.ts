@@ -79,7 +79,7 @@ export function listTaskEntries(log: EntryLog, taskId: string): CompletionEntry[
   return filterEntries(log, (entry) => entry.taskId === taskId);
 }
 
-export interface DateRangeQuery {
+interface DateRangeQuery {
   firstDate: LocalDate;
   lastDate: LocalDate;
   timeZone: string;

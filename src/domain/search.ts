@@ -62,7 +62,7 @@ export function searchEntries(
   });
 }
 
-export interface NoteExcerpt {
+interface NoteExcerpt {
   before: string;
   match: string;
   after: string;

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { ChangeSet } from '../domain/changeSet';
@@ -13,7 +13,7 @@ export interface FormStatus extends Omit<Submission, 'submit'> {
   submit: () => void;
 }
 
-export interface Form<Values, Field extends string> extends FormStatus {
+interface Form<Values, Field extends string> extends FormStatus {
   values: Values;
   setValues: (changes: Partial<Values>) => void;
   /** Empty until the first submit, so that an untouched field shows no message. */
@@ -35,10 +35,8 @@ export function useForm<Values extends object, Field extends string>(
   const [initialValues] = useState(options.initialValues);
   const [values, replaceValues] = useState(initialValues);
   const [wasRefused, setWasRefused] = useState(false);
-  const setValues = useCallback(
-    (changes: Partial<Values>) => replaceValues((current) => ({ ...current, ...changes })),
-    [],
-  );
+  const setValues = (changes: Partial<Values>): void =>
+    replaceValues((current) => ({ ...current, ...changes }));
   // After a save the values would conflict with their own record, so validation stops.
   const errors = wasRefused && !submission.isSubmitted ? options.validate(values) : {};
 

@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { MS_PER_MINUTE } from '../domain/timeZone';
 import type { TimePickerProps } from '../services';
@@ -12,14 +13,12 @@ export function NativeTimePicker(props: TimePickerProps): ReactElement {
     () => new Date(Date.UTC(2000, 0, 1) + minuteOfDay * MS_PER_MINUTE),
     [minuteOfDay],
   );
-  // On Android a new `onValueChange` function reopens the dialog, so its identity must be stable.
-  const handleValueChange = useCallback(
-    (_event: unknown, date: Date): void => {
-      if (Platform.OS === 'android') onClose();
-      onChange(date.getUTCHours() * 60 + date.getUTCMinutes());
-    },
-    [onChange, onClose],
-  );
+  // On Android a new handler reopens the dialog, so the handlers keep their identity.
+  const handleValueChange = useLatestCallback((_event: unknown, date: Date): void => {
+    if (Platform.OS === 'android') onClose();
+    onChange(date.getUTCHours() * 60 + date.getUTCMinutes());
+  });
+  const handleDismiss = useLatestCallback(onClose);
   return (
     <DateTimePicker
       mode="time"
@@ -28,7 +27,7 @@ export function NativeTimePicker(props: TimePickerProps): ReactElement {
       is24Hour={uses24HourClock}
       value={value}
       onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       style={styles.picker}
     />
   );

@@ -14,7 +14,7 @@ export interface Chunk {
 }
 
 /** A prepared change to one collection. Nothing in memory changes until `apply` is called. */
-export interface PendingWrite {
+interface PendingWrite {
   /** The new chunks, serialized, under keys that were never used before. */
   pairs: [key: string, value: string][];
   /** The collection's chunk keys after the change. */

@@ -40,8 +40,10 @@ export class Persistence {
   async load(): Promise<void> {
     await this.enqueue(async () => {
       await this.loadCollections();
-      // A new entry joins the newest chunk, so that chunk loads before any write.
-      if (this.store.getState().loadStatus === 'ready') await this.loadEntryBatch();
+      if (this.store.getState().loadStatus !== 'ready') return;
+      // Today renders first. A new entry joins the newest chunk, so that loads before any write.
+      await yieldToEventLoop();
+      await this.loadEntryBatch();
     });
     while (this.store.getState().loadStatus === 'ready' && !this.store.getState().isHistoryLoaded) {
       await yieldToEventLoop();

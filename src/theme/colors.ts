@@ -1,4 +1,4 @@
-export interface Tone {
+interface Tone {
   background: string;
   text: string;
 }

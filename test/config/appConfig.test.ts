@@ -6,12 +6,17 @@ interface ManifestElement {
 }
 
 function introspectConfig(variables: Record<string, string> = {}) {
-  const { TANKWELL_BUILD, ...environment } = process.env;
   const output = execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
     {
-      env: { ...environment, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
+      env: {
+        ...process.env,
+        TANKWELL_BUILD: undefined,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        ...variables,
+      },
       encoding: 'utf8',
     },
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getWeekday, listMonthWeeks } from '../../src/domain/localDate';
 import { toLocalDate, toLocalDateTime, toTimestamp } from '../../src/domain/timeZone';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { planRoutine } from '../../src/domain/changes/routines';
 import { shiftDays } from '../../src/domain/localDate';

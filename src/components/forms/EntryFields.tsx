@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { toLocalDateTime } from '../../domain/timeZone';
@@ -14,7 +14,6 @@ import { TextField } from './TextField';
 
 interface Props {
   values: EntryInput;
-  /** Must keep its identity between renders. */
   onChange: (changes: Partial<EntryInput>) => void;
   /** The time shown until the user picks one. Without it, that is the present moment. */
   defaultTimestamp?: number;
@@ -29,11 +28,6 @@ export function EntryFields({ values, onChange, defaultTimestamp }: Props): Reac
   const { date, minuteOfDay } =
     values.dateTime ?? toLocalDateTime(defaultTimestamp ?? currentTime.now, currentTime.timeZone);
 
-  const closeTimePicker = useCallback(() => setIsPickingTime(false), []);
-  const changeTime = useCallback(
-    (pickedMinute: number) => onChange({ dateTime: { date, minuteOfDay: pickedMinute } }),
-    [date, onChange],
-  );
   const toggleTimePicker = (): void => {
     Keyboard.dismiss();
     setIsPickingTime(!isPickingTime);
@@ -57,8 +51,8 @@ export function EntryFields({ values, onChange, defaultTimestamp }: Props): Reac
           <TimePicker
             minuteOfDay={minuteOfDay}
             uses24HourClock={uses24HourClock}
-            onChange={changeTime}
-            onClose={closeTimePicker}
+            onChange={(pickedMinute) => onChange({ dateTime: { date, minuteOfDay: pickedMinute } })}
+            onClose={() => setIsPickingTime(false)}
           />
         )}
         <FieldError message={validateEntry(values, currentTime).dateTime} />

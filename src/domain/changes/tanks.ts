@@ -9,7 +9,7 @@ import { normalizeName, normalizeOptionalText } from '../text';
 import { assertValid, assertWithinLimit, validateTank } from '../validation';
 import { buildAreas } from './areas';
 
-export interface TankInput {
+interface TankInput {
   name: string;
   description: string;
   coverId: CoverId;

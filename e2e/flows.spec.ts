@@ -112,6 +112,7 @@ test.describe('swiping a Today row', () => {
     await pressControls(page, 'Skip');
 
     await expect(page.getByText(/^Skipped Water Change/)).toBeVisible();
+    await expect(page.getByText('3 of 6 done')).toBeVisible();
   });
 
   test('to the left reveals Postpone', async ({ page }) => {
@@ -119,6 +120,7 @@ test.describe('swiping a Today row', () => {
     await pressControls(page, 'Postpone', /^Tomorrow/);
 
     await expect(page.getByText(/^Postponed Water Change/)).toBeVisible();
+    await expect(page.getByText('3 of 6 done')).toBeVisible();
   });
 });
 

@@ -11,8 +11,11 @@ import { memoize } from './memoize';
 export type LocalDate = string;
 
 export const DAYS_PER_WEEK = 7;
-const EPOCH_DATE: LocalDate = '1970-01-01';
 const EPOCH_WEEKDAY = 4;
+
+function createEpochDate(): Date {
+  return new Date(1970, 0, 1);
+}
 
 function serializeDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
@@ -20,11 +23,11 @@ function serializeDate(date: Date): LocalDate {
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export const toEpochDay = memoize((date: LocalDate): number =>
-  differenceInCalendarDays(parseISO(date), parseISO(EPOCH_DATE)),
+  differenceInCalendarDays(parseISO(date), createEpochDate()),
 );
 
 export const fromEpochDay = memoize((epochDay: number): LocalDate =>
-  serializeDate(addDays(parseISO(EPOCH_DATE), epochDay)),
+  serializeDate(addDays(createEpochDate(), epochDay)),
 );
 
 export function shiftDays(date: LocalDate, dayCount: number): LocalDate {

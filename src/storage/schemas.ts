@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { memoize } from '../domain/memoize';
 import { COVER_IDS, type CollectionName, type RecordTypes } from '../domain/records';
 
 const localDate = v.pipe(v.string(), v.isoDate());
@@ -50,18 +51,23 @@ const taskSchema = v.pipe(
   ),
 );
 
+/** Ids and labels repeat across thousands of entries, which share one copy of each in memory. */
+const internString = v.transform(memoize((text: string) => text));
+const repeatedString = v.pipe(v.string(), internString);
+const repeatedDate = v.pipe(localDate, internString);
+
 const entrySchema = v.object({
   id: v.string(),
-  taskId: nullableString,
-  tankId: v.string(),
-  areaId: nullableString,
-  actionSnapshot: v.string(),
-  areaNameSnapshot: v.string(),
-  tankNameSnapshot: v.string(),
+  taskId: v.nullable(repeatedString),
+  tankId: repeatedString,
+  areaId: v.nullable(repeatedString),
+  actionSnapshot: repeatedString,
+  areaNameSnapshot: repeatedString,
+  tankNameSnapshot: repeatedString,
   completedAt: v.number(),
-  dueDate: v.nullable(localDate),
-  resultingDueDate: v.nullable(localDate),
-  scheduleKey: nullableString,
+  dueDate: v.nullable(repeatedDate),
+  resultingDueDate: v.nullable(repeatedDate),
+  scheduleKey: v.nullable(repeatedString),
   note: nullableString,
   createdAt: v.number(),
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useTheme } from '../../theme/ThemeProvider';
@@ -28,24 +28,26 @@ export function OverflowMenu({ actions }: { actions: readonly MenuAction[] }): R
       anchorPosition="bottom"
       contentStyle={styles.menu}
     >
-      {actions.map(({ label, icon, onPress, isDestructive }) => {
-        const color = isDestructive ? 'error' : 'text';
-        return (
-          <Menu.Item
-            key={label}
-            title={label}
-            style={styles.item}
-            leadingIcon={() => <Icon name={icon} size="lg" color={color} />}
-            titleStyle={{ color: colors[color] }}
-            titleMaxFontSizeMultiplier={maxFontScale.display}
-            rippleColor={colors.pressed}
-            onPress={() => {
-              setIsOpen(false);
-              onPress();
-            }}
-          />
-        );
-      })}
+      <View role="menu">
+        {actions.map(({ label, icon, onPress, isDestructive }) => {
+          const color = isDestructive ? 'error' : 'text';
+          return (
+            <Menu.Item
+              key={label}
+              title={label}
+              style={styles.item}
+              leadingIcon={() => <Icon name={icon} size="lg" color={color} />}
+              titleStyle={{ color: colors[color] }}
+              titleMaxFontSizeMultiplier={maxFontScale.display}
+              rippleColor={colors.pressed}
+              onPress={() => {
+                setIsOpen(false);
+                onPress();
+              }}
+            />
+          );
+        })}
+      </View>
     </Menu>
   );
 }

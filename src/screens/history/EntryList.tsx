@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 
 import { DayStrip } from '../../components/layout/DayStrip';
@@ -14,19 +14,12 @@ interface Props {
   /** Newest first. */
   entries: readonly CompletionEntry[];
   searchWords: readonly string[];
-  /** The list scrolls to the top when this changes. */
-  queryKey: string;
 }
 
 /** Each row compares its date with its neighbors', so no pass over the whole history groups it. */
-export const EntryList = memo(function EntryList({
-  entries,
-  searchWords,
-  queryKey,
-}: Props): ReactElement {
+export const EntryList = memo(function EntryList({ entries, searchWords }: Props): ReactElement {
   const list = useRef<FlatList<CompletionEntry>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [queryKey]);
   const endPadding = useScrollEndPadding();
   const timeZone = useAppState((state) => state.timeZone);
 

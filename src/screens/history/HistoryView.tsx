@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AlertCallout } from '../../components/Callout';
@@ -34,10 +34,8 @@ export function HistoryView({ initialFilter }: { initialFilter: HistoryFilter })
   const [filter, setFilter] = useState(initialFilter);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  // The field updates first, and the results follow in a render that the next key can interrupt.
-  const deferredQuery = useDeferredValue(query ?? '');
 
-  const searchWords = useMemo(() => parseSearchWords(deferredQuery), [deferredQuery]);
+  const searchWords = useMemo(() => parseSearchWords(query ?? ''), [query]);
   const resolvedFilter = useMemo(
     () => resolveFilter(filter, plan, completions),
     [filter, plan, completions],
@@ -59,13 +57,9 @@ export function HistoryView({ initialFilter }: { initialFilter: HistoryFilter })
 
   const renderBody = (): ReactElement | null => {
     if (entries.length > 0) {
-      return (
-        <EntryList
-          entries={entries}
-          searchWords={searchWords}
-          queryKey={JSON.stringify([filter, searchWords])}
-        />
-      );
+      // A new query starts a new list: at the top, and with one screen of rows instead of all mounted ones.
+      const listKey = JSON.stringify([filter, searchWords]);
+      return <EntryList key={listKey} entries={entries} searchWords={searchWords} />;
     }
     if (!isHistoryLoaded) return <LoadingCard />;
     if (hasEntries) {
@@ -106,7 +100,7 @@ export function HistoryView({ initialFilter }: { initialFilter: HistoryFilter })
             <IconButton icon="close" label="Close search" onPress={() => setQuery(null)} />
           ))}
       </ScreenHeader>
-      {hasEntries && query !== null && <SearchField query={query} onChange={setQuery} />}
+      {hasEntries && query !== null && <SearchField onChange={setQuery} />}
       {hasEntries && (
         <FilterBar
           filter={resolvedFilter}

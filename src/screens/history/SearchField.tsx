@@ -1,17 +1,18 @@
-import type { ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TextField } from '../../components/forms/TextField';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { card, spacing } from '../../theme/tokens';
 
-interface Props {
-  query: string;
-  onChange: (query: string) => void;
-}
-
-export function SearchField({ query, onChange }: Props): ReactElement {
+/** A key renders only this field. The results follow in a render that the next key can interrupt. */
+export function SearchField({ onChange }: { onChange: (query: string) => void }): ReactElement {
   const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const changeQuery = (text: string): void => {
+    setQuery(text);
+    startTransition(() => onChange(text));
+  };
   return (
     <View style={styles.container}>
       <TextField
@@ -22,7 +23,7 @@ export function SearchField({ query, onChange }: Props): ReactElement {
         autoCorrect={false}
         returnKeyType="search"
         value={query}
-        onChangeText={onChange}
+        onChangeText={changeQuery}
         style={styles.field}
       />
     </View>

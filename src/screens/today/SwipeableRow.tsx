@@ -47,7 +47,8 @@ interface Props {
   /** Revealed by a swipe to the left. */
   revealedActions: readonly RowAction[];
   isEnabled: boolean;
-  children: ReactNode;
+  /** `isSwiped` is true from the start of a drag until the row has closed. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 export function SwipeableRow({
@@ -88,13 +89,12 @@ export function SwipeableRow({
         if (direction === SwipeDirection.RIGHT) runAction(immediateAction);
       }}
     >
-      <View style={isSwiped && styles.inert}>{children}</View>
+      {children(isSwiped)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   panel: { flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
 });

@@ -11,6 +11,9 @@ import { useInlineWrite } from '../../hooks/useInlineWrite';
 import { CollapsingRow } from './CollapsingRow';
 import { SwipeableRow, type RowAction } from './SwipeableRow';
 
+/** The end of a drag is not a press. */
+const SWIPED_ROW_PROPS = { onPress: undefined };
+
 interface Props extends AgendaItem {
   isLast: boolean;
   /** Undefined outside selection mode. */
@@ -67,15 +70,17 @@ export const TodayTaskRow = memo(function TodayTaskRow(props: Props): ReactEleme
           revealedActions={revealedActions}
           isEnabled={isSelected === undefined}
         >
-          <TaskRow
-            task={task}
-            area={area}
-            tank={tank}
-            dueDate={task.nextDueDate}
-            isSelected={isSelected}
-            isCompleted={isCompleted}
-            rowProps={rowProps}
-          />
+          {(isSwiped) => (
+            <TaskRow
+              task={task}
+              area={area}
+              tank={tank}
+              dueDate={task.nextDueDate}
+              isSelected={isSelected}
+              isCompleted={isCompleted}
+              rowProps={isSwiped ? SWIPED_ROW_PROPS : rowProps}
+            />
+          )}
         </SwipeableRow>
       </CollapsingRow>
     </CardSlice>

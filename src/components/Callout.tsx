@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ToneName } from '../theme/colors';
@@ -8,20 +8,18 @@ import { card, radius, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface CalloutProps {
+interface CalloutProps extends ViewProps {
   /** Without a tone the box has the field color. */
   tone?: ToneName;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
-export function Callout({ tone, style, children }: CalloutProps): ReactElement {
+export function Callout({ tone, style, ...props }: CalloutProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = tone ? colors.tones[tone].background : colors.field;
-  return <View style={[styles.callout, { backgroundColor }, style]}>{children}</View>;
+  return <View style={[styles.callout, { backgroundColor }, style]} {...props} />;
 }
 
-interface AlertCalloutProps extends Omit<CalloutProps, 'children'> {
+interface AlertCalloutProps extends Pick<CalloutProps, 'tone' | 'style'> {
   message: string;
 }
 
@@ -29,9 +27,9 @@ interface AlertCalloutProps extends Omit<CalloutProps, 'children'> {
 export function AlertCallout({ message, tone = 'error', style }: AlertCalloutProps): ReactElement {
   useAnnouncement(message);
   return (
-    <Callout tone={tone} style={[styles.alert, style]}>
+    <Callout accessible role="alert" aria-live="polite" tone={tone} style={[styles.alert, style]}>
       <Icon name="alert-circle-outline" tone={tone} />
-      <Text role="alert" aria-live="polite" variant="label" tone={tone} style={styles.message}>
+      <Text variant="label" tone={tone} style={styles.message}>
         {message}
       </Text>
     </Callout>

@@ -30,8 +30,9 @@ const getOffsetResolver = memoize((timeZone: string): ((timestamp: number) => nu
   const computeOffset = memoize((epochMinute: number): number => {
     const timestamp = epochMinute * MS_PER_MINUTE;
     const fields = formatter.format(timestamp).split(/\D+/).map(Number);
-    const [month = NaN, day, year = NaN, hour, minute] = fields;
-    return Date.UTC(year, month - 1, day, hour, minute) - timestamp;
+    const [month = NaN, day, year = NaN, hour = NaN, minute] = fields;
+    // Hermes on Android formats the hour after midnight as 24, also with `h23`.
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - timestamp;
   });
   const minutesPerDay = MS_PER_DAY / MS_PER_MINUTE;
   // `Intl` is slow, so it runs once per UTC day except on a day with an offset transition.

@@ -1,8 +1,15 @@
 import { RuleError } from '../domain/validation';
 
+// One formatter for all calls, because `toLocaleString` builds one each time on Hermes.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
 /** Returns, for example, "1 task" or "1,200 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatEntryCount(count: number): string {

@@ -69,3 +69,17 @@ test('a repeated time resolves to its first instance', () => {
     Date.parse('2026-11-01T01:30-04:00'),
   );
 });
+
+test('an engine that formats midnight as hour 24 gives the same date', () => {
+  const { DateTimeFormat } = Intl;
+  const spy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+    );
+
+  const date = toLocalDate(Date.parse('2027-01-11T12:00Z'), 'Europe/London');
+  spy.mockRestore();
+
+  expect(date).toBe('2027-01-11');
+});

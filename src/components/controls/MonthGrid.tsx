@@ -66,9 +66,11 @@ export function MonthGrid(props: Props): ReactElement {
   return (
     <View>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="heading" style={styles.monthName}>
-          {formatMonth(firstDate)}
-        </Text>
+        <View aria-live="polite" style={styles.monthName}>
+          <Text role="heading" variant="heading">
+            {formatMonth(firstDate)}
+          </Text>
+        </View>
         <IconButton
           icon="chevron-left"
           label="Previous month"

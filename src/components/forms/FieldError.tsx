@@ -10,9 +10,9 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View style={styles.row}>
+    <View accessible role="alert" aria-live="polite" style={styles.row}>
       <Icon name="alert-circle-outline" size="sm" color="error" />
-      <Text role="alert" aria-live="polite" variant="label" color="error" style={styles.message}>
+      <Text variant="label" color="error" style={styles.message}>
         {message}
       </Text>
     </View>

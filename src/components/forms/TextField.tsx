@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { countCodePoints, normalizeText } from '../../domain/text';
 import { validateLength } from '../../domain/validation';
+import { formatNumber } from '../../strings/phrases';
 import { DISPLAY_FONT, textStyles } from '../../theme/textStyles';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { card, maxFontScale, radius, size, spacing } from '../../theme/tokens';
@@ -70,7 +71,7 @@ export function TextField(props: Props): ReactElement {
             color={length > maxCodePoints ? 'error' : 'textTertiary'}
             style={styles.counter}
           >
-            {`${length.toLocaleString('en-US')} of ${maxCodePoints.toLocaleString('en-US')}`}
+            {`${formatNumber(length)} of ${formatNumber(maxCodePoints)}`}
           </Text>
         )}
       </View>

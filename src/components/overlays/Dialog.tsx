@@ -5,6 +5,7 @@ import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { radius, spacing } from '../../theme/tokens';
 import { ButtonRow } from '../controls/ButtonRow';
 import { Text } from '../Text';
+import { useMaxOverlayHeight } from './useMaxOverlayHeight';
 
 interface Props {
   title: string;
@@ -18,10 +19,11 @@ interface Props {
 
 /** Visible for as long as it is mounted. */
 export function Dialog({ title, message, onDismiss, notice, children }: Props): ReactElement {
+  const maxHeight = useMaxOverlayHeight();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
@@ -36,7 +38,7 @@ export function Dialog({ title, message, onDismiss, notice, children }: Props): 
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radius.sheet },
+  dialog: { borderRadius: radius.sheet },
   // Paper adds a top margin to the dialog's first child.
   content: { padding: spacing.lg, paddingTop: 0, gap: spacing.smd },
   buttons: { marginTop: spacing.sm },

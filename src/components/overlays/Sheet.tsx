@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../Text';
+import { useMaxOverlayHeight } from './useMaxOverlayHeight';
 
 export interface SheetProps {
   title: string;
@@ -22,6 +23,7 @@ export function Sheet({
   children,
 }: SheetProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const maxHeight = useMaxOverlayHeight();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
@@ -33,7 +35,7 @@ export function Sheet({
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, { paddingBottom: bottom + spacing.sm }]}
+        contentContainerStyle={[styles.sheet, { maxHeight, paddingBottom: bottom + spacing.sm }]}
       >
         <View style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>
@@ -50,8 +52,6 @@ export function Sheet({
 const useStyles = createThemedStyles((colors) => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '90%',
-    flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,

@@ -11,9 +11,11 @@ import {
 } from '../../domain/statistics';
 import { useAppState, useToday } from '../../hooks/appContext';
 import { formatShortDate } from '../../strings/dates';
-import { formatCount } from '../../strings/phrases';
+import { formatCount, LOADING_HISTORY } from '../../strings/phrases';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { border, size, spacing } from '../../theme/tokens';
+
+const NO_ACTIVITY = 'No completed work in these weeks. The chart appears once there is some.';
 
 function WeekChart({ weeks }: Pick<TankActivity, 'weeks'>): ReactElement {
   const styles = useStyles();
@@ -54,6 +56,7 @@ export function ActivityCard({ tankId }: { tankId: string }): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const completions = useAppState((state) => state.completions);
+  const isHistoryLoaded = useAppState((state) => state.isHistoryLoaded);
   const timeZone = useAppState((state) => state.timeZone);
   const weekStart = useAppState((state) => state.settings.weekStart);
   const { weeks, entryCount, onTimePercent } = useMemo(
@@ -63,10 +66,8 @@ export function ActivityCard({ tankId }: { tankId: string }): ReactElement {
   return (
     <>
       <CardStrip title={`Last ${ACTIVITY_WEEK_COUNT} weeks`} tone="neutral" />
-      {entryCount === 0 ? (
-        <CardMessage>
-          No completed work in these weeks. The chart appears once there is some.
-        </CardMessage>
+      {entryCount === 0 || !isHistoryLoaded ? (
+        <CardMessage>{isHistoryLoaded ? NO_ACTIVITY : LOADING_HISTORY}</CardMessage>
       ) : (
         <CardSlice isLast style={styles.body}>
           <SplitLine

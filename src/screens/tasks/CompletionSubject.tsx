@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Callout } from '../../components/Callout';
@@ -18,18 +18,13 @@ function SingleTask({ task }: { task: Task }): ReactElement {
   const { store } = useAppContext();
   const today = useToday();
   const timeZone = useAppState((state) => state.timeZone);
-  const isHistoryLoaded = useAppState((state) => state.isHistoryLoaded);
   const { area, tank } = locateTask(usePlan(), task);
-  // Not subscribed to `completions`, so the entry being saved does not replace the previous one.
-  const notedEntry = useMemo(
-    () =>
-      isHistoryLoaded
-        ? findEntry(
-            store.getState().completions,
-            (entry) => entry.taskId === task.id && entry.note !== null,
-          )
-        : undefined,
-    [store, task.id, isHistoryLoaded],
+  // Read once, so that the entry being saved does not replace the previous one.
+  const [notedEntry] = useState(() =>
+    findEntry(
+      store.getState().completions,
+      (entry) => entry.taskId === task.id && entry.note !== null,
+    ),
   );
   return (
     <>

@@ -6,6 +6,13 @@ import { textStyles, type TextVariant } from '../theme/textStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { maxFontScale } from '../theme/tokens';
 
+const DISPLAY_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  title: maxFontScale.display,
+  detailTitle: maxFontScale.control,
+  heading: maxFontScale.control,
+  strip: maxFontScale.control,
+};
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -21,10 +28,9 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const isTitle = variant === 'title' || variant === 'detailTitle';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? maxFontScale.display : maxFontScale.body}
+      maxFontSizeMultiplier={DISPLAY_MAX_SCALES[variant] ?? maxFontScale.body}
       style={[
         styles.text,
         textStyles[variant],

@@ -19,6 +19,9 @@ import { DiscardGuard } from './DiscardGuard';
 /** Room between the focused field and the keyboard for the field's error and counter. */
 const ERROR_CLEARANCE = size.touchTarget + spacing.md;
 
+/** Fits Cancel at the largest text size. */
+const MIN_HEADER_SIDE_WIDTH = 96;
+
 interface Props {
   title: string;
   form: FormStatus;
@@ -118,8 +121,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.xsm,
   },
-  headerStart: { flexGrow: 1, alignItems: 'flex-start', minWidth: 2 * size.touchTarget },
-  headerEnd: { flexGrow: 1, alignItems: 'flex-end', minWidth: 2 * size.touchTarget },
+  headerStart: { flex: 1, alignItems: 'flex-start', minWidth: MIN_HEADER_SIDE_WIDTH },
+  headerEnd: { flex: 1, alignItems: 'flex-end', minWidth: MIN_HEADER_SIDE_WIDTH },
   save: { minWidth: size.touchTarget + spacing.lg, marginRight: spacing.md - spacing.xsm },
   title: { flexShrink: 1, textAlign: 'center' },
   alert: { marginHorizontal: spacing.md, marginVertical: spacing.xs },

@@ -27,7 +27,12 @@ function Message({ message, action, onDismiss }: MessageProps): ReactElement {
       duration={Infinity}
       onDismiss={onDismiss}
       action={
-        action && { ...action, labelStyle: textStyles.noteStrong, contentStyle: styles.action }
+        action && {
+          ...action,
+          labelStyle: textStyles.noteStrong,
+          contentStyle: styles.action,
+          maxFontSizeMultiplier: maxFontScale.control,
+        }
       }
       maxFontSizeMultiplier={maxFontScale.control}
       wrapperStyle={styles.wrapper}

@@ -54,5 +54,5 @@ export function OverflowMenu({ actions }: { actions: readonly MenuAction[] }): R
 
 const styles = StyleSheet.create({
   menu: { borderRadius: radius.lg },
-  item: { paddingLeft: spacing.md, paddingRight: spacing.lg },
+  item: { paddingHorizontal: spacing.md },
 });

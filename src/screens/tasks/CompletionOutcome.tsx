@@ -38,7 +38,7 @@ interface Props {
 
 /** Says which occurrence the completion counts for and what is due next. */
 export function CompletionOutcome({ tasks, input, onCountsForTodayChange }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const today = useToday();
   const { countsForToday } = input;
   const dates = { completionDate: input.dateTime?.date ?? today, today };
@@ -87,7 +87,7 @@ export function CompletionOutcome({ tasks, input, onCountsForTodayChange }: Prop
             onValueChange={onCountsForTodayChange}
             trackColor={{ false: colors.outline, true: colors.doneOutline }}
             ios_backgroundColor={colors.outline}
-            thumbColor={colors.field}
+            thumbColor={isDark ? colors.text : colors.card}
           />
         </Touchable>
       )}

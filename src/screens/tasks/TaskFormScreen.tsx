@@ -73,7 +73,7 @@ export function TaskFormScreen({
         <TextField
           multiline
           label="Instructions"
-          placeholder="e.g. Scrape the glass, then wipe the rim"
+          placeholder="e.g. Scrape, then wipe the rim"
           maxCodePoints={MAX_LENGTH.instructions}
           value={values.instructions}
           onChangeText={(instructions) => setValues({ instructions })}

@@ -169,3 +169,17 @@ test('the writes have the number of interruption points that docs/storage.md sta
 
   expect([runs.length, runs.reduce((sum, run) => sum + run.stepCount, 0)]).toEqual([24, 141]);
 });
+
+test('a manifest whose content shrinks to inline size on iOS survives a crash at its write', async () => {
+  const entries = Array.from({ length: 4000 }, (_, index) =>
+    buildEntry(TODAY, { id: `entry-${index}` }),
+  );
+  const storage = await createStorage({ entries });
+  const { actions } = await loadStore(storage);
+  // The delete writes no chunk, so the crash follows the first step of the manifest write.
+  storage.injectFault('crash', 1);
+
+  await Promise.allSettled([actions.deleteTank('tank')]);
+
+  expect((await reloadSnapshot(storage)).loadStatus).toBe('ready');
+});

@@ -9,8 +9,7 @@ import { formatTime } from '../../strings/dates';
 import { DateField } from './DateField';
 import { FieldError } from './FieldError';
 import { FieldRow } from './FieldRow';
-import { FormSection } from './FormSection';
-import { TextField } from './TextField';
+import { TextAreaSection } from './TextAreaSection';
 
 interface Props {
   values: EntryInput;
@@ -57,16 +56,13 @@ export function EntryFields({ values, onChange, defaultTimestamp }: Props): Reac
         )}
         <FieldError message={validateEntry(values, currentTime).dateTime} />
       </View>
-      <FormSection title="Note">
-        <TextField
-          multiline
-          label="Note"
-          placeholder="e.g. Rinsed the sponge"
-          maxCodePoints={MAX_LENGTH.note}
-          value={values.note}
-          onChangeText={(note) => onChange({ note })}
-        />
-      </FormSection>
+      <TextAreaSection
+        label="Note"
+        placeholder="e.g. Rinsed the sponge"
+        maxCodePoints={MAX_LENGTH.note}
+        value={values.note}
+        onChangeText={(note) => onChange({ note })}
+      />
     </>
   );
 }

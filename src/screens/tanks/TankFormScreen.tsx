@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { AreaTile } from '../../components/AreaTile';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormSection } from '../../components/forms/FormSection';
+import { TextAreaSection } from '../../components/forms/TextAreaSection';
 import { TextField } from '../../components/forms/TextField';
 import { CheckboxRow } from '../../components/rows/CheckboxRow';
 import { Text } from '../../components/Text';
@@ -85,17 +86,15 @@ export function TankFormScreen({
           {`The new tank gets the areas and unfinished tasks of ${source?.name}. It starts with no history and nothing overdue.`}
         </Text>
       )}
-      <FormSection title="Description">
-        <TextField
-          ref={descriptionInput}
-          multiline
-          label="Description"
-          placeholder="e.g. 120 L planted community"
-          maxCodePoints={MAX_LENGTH.description}
-          value={values.description}
-          onChangeText={(description) => setValues({ description })}
-        />
-      </FormSection>
+      <TextAreaSection
+        ref={descriptionInput}
+
+        label="Description"
+        placeholder="e.g. 120 L planted community"
+        maxCodePoints={MAX_LENGTH.description}
+        value={values.description}
+        onChangeText={(description) => setValues({ description })}
+      />
       <FormSection title="Cover">
         <CoverPicker coverId={values.coverId} onChange={(coverId) => setValues({ coverId })} />
       </FormSection>

@@ -9,7 +9,7 @@ import {
   LocationFields,
   validateLocation,
 } from '../../components/forms/LocationFields';
-import { TextField } from '../../components/forms/TextField';
+import { TextAreaSection } from '../../components/forms/TextAreaSection';
 import type { ChangeSet } from '../../domain/changeSet';
 import { findRecord } from '../../domain/records';
 import { createBlankTaskInput, toDuplicateTaskInput, toTaskInput } from '../../domain/taskInput';
@@ -69,16 +69,13 @@ export function TaskFormScreen({
         <ScheduleFields values={values} errors={errors} onChange={setValues} />
         <SchedulePreview input={values} task={editedTask} />
       </FormSection>
-      <FormSection title="Instructions">
-        <TextField
-          multiline
-          label="Instructions"
-          placeholder="e.g. Scrape, then wipe the rim"
-          maxCodePoints={MAX_LENGTH.instructions}
-          value={values.instructions}
-          onChangeText={(instructions) => setValues({ instructions })}
-        />
-      </FormSection>
+      <TextAreaSection
+        label="Instructions"
+        placeholder="e.g. Scrape, then wipe the rim"
+        maxCodePoints={MAX_LENGTH.instructions}
+        value={values.instructions}
+        onChangeText={(instructions) => setValues({ instructions })}
+      />
     </FormScreen>
   );
 }

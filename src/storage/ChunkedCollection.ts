@@ -66,9 +66,14 @@ export class ChunkedCollection {
       obsoleteKeys,
       apply: () => {
         changes.remove.forEach(({ id }) => this.chunkByRecordId.delete(id));
+        // Only saved records can be new to their chunk, so the others keep their index entries.
+        const savedRecords = new Set(changes.save);
         for (const { chunk, key, records } of writes) {
           chunk.key = key;
-          this.setRecords(chunk, records);
+          chunk.records = records;
+          for (const record of records) {
+            if (savedRecords.has(record)) this.chunkByRecordId.set(record.id, chunk);
+          }
         }
         this.chunks = chunks;
       },

@@ -14,7 +14,7 @@ import { LoadError, type EntryBatch, type Repository, type StartupRecords } from
 import { parseChunk } from './schemas';
 
 /** Bounds the time that parsing one batch blocks input. */
-const CHUNKS_PER_BATCH = 4;
+const CHUNKS_PER_BATCH = 2;
 /** The last 16 hexadecimal digits of a version 4 UUID hold 62 random bits. */
 const CHUNK_ID_LENGTH = 16;
 

@@ -1,18 +1,18 @@
-import { startTransition, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TextField } from '../../components/forms/TextField';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { card, spacing } from '../../theme/tokens';
+import { card, duration, spacing } from '../../theme/tokens';
 
-/** A key renders only this field. The results follow in a render that the next key can interrupt. */
+/** A key renders only this field. The results follow after a pause, in a render that the next key can interrupt. */
 export function SearchField({ onChange }: { onChange: (query: string) => void }): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const changeQuery = (text: string): void => {
-    setQuery(text);
-    startTransition(() => onChange(text));
-  };
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => onChange(query)), duration.fast);
+    return () => clearTimeout(timer);
+  }, [query, onChange]);
   return (
     <View style={styles.container}>
       <TextField
@@ -23,7 +23,7 @@ export function SearchField({ onChange }: { onChange: (query: string) => void })
         autoCorrect={false}
         returnKeyType="search"
         value={query}
-        onChangeText={changeQuery}
+        onChangeText={setQuery}
         style={styles.field}
       />
     </View>

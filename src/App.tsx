@@ -47,7 +47,7 @@ function AppWithStore({ services }: Props): ReactElement {
   const store = getStore(services);
   const context = useMemo(() => ({ services, store }), [services, store]);
   const appearance = useStore(store, (state) => state.settings.appearance);
-  useEffect(() => void store.actions.load(), [store]);
+  useEffect(() => void store.actions.loadData(), [store]);
   return (
     <AppContext value={context}>
       <ThemeProvider appearance={appearance}>

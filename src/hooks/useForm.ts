@@ -6,11 +6,11 @@ import { findFirstError, type FieldErrors } from '../domain/validation';
 import { useHaptics } from './useHaptics';
 import { useSubmission, type Submission } from './useSubmission';
 
-export interface FormStatus extends Omit<Submission, 'submit'> {
+export interface FormStatus extends Omit<Submission, 'submitWrite'> {
   isDirty: boolean;
   /** True when a submit was refused and a field is still invalid. */
   isBlocked: boolean;
-  submit: () => void;
+  submitForm: () => void;
 }
 
 interface Form<Values, Field extends string> extends FormStatus {
@@ -23,8 +23,8 @@ interface Form<Values, Field extends string> extends FormStatus {
 interface FormOptions<Values, Field extends string> {
   /** Read on the first render only. */
   initialValues: Values;
-  validate: (values: Values) => FieldErrors<Field>;
-  save: (values: Values) => Promise<ChangeSet>;
+  validateValues: (values: Values) => FieldErrors<Field>;
+  saveValues: (values: Values) => Promise<ChangeSet>;
 }
 
 export function useForm<Values extends object, Field extends string>(
@@ -38,15 +38,15 @@ export function useForm<Values extends object, Field extends string>(
   const setValues = (changes: Partial<Values>): void =>
     replaceValues((current) => ({ ...current, ...changes }));
   // After a save the values would conflict with their own record, so validation stops.
-  const errors = wasRefused && !submission.isSubmitted ? options.validate(values) : {};
+  const errors = wasRefused && !submission.isSubmitted ? options.validateValues(values) : {};
 
-  const submit = (): void => {
+  const submitForm = (): void => {
     if (submission.isSubmitted) return;
-    if (findFirstError(options.validate(values))) {
+    if (findFirstError(options.validateValues(values))) {
       setWasRefused(true);
       playHaptic('error');
     } else {
-      submission.submit(() => options.save(values));
+      submission.submitWrite(() => options.saveValues(values));
     }
   };
 
@@ -58,6 +58,6 @@ export function useForm<Values extends object, Field extends string>(
     errors,
     isDirty: fields.some((field) => !shallow(values[field], initialValues[field])),
     isBlocked: findFirstError(errors) !== undefined,
-    submit,
+    submitForm,
   };
 }

@@ -19,7 +19,10 @@ export function useInlineWrite(): InlineWrite {
       write()
         .catch((error: unknown) => {
           playHaptic('error');
-          setWriteFailure({ message: formatWriteError(error), retry: () => runWrite(key, write) });
+          setWriteFailure({
+            message: formatWriteError(error),
+            retryWrite: () => runWrite(key, write),
+          });
         })
         .finally(() => pendingKeys.delete(key));
     };

@@ -5,15 +5,15 @@ import { formatWriteError } from '../strings/phrases';
 import { useHaptics } from './useHaptics';
 
 export interface Submission {
-  /** True from the first `submit` until it fails. It stays true after a success. */
+  /** True from the first `submitWrite` until it fails. It stays true after a success. */
   isSubmitted: boolean;
   /** What was committed, or null before a success. */
   result: ChangeSet | null;
   failureMessage: string | undefined;
-  submit: (write: () => Promise<ChangeSet>) => void;
+  submitWrite: (write: () => Promise<ChangeSet>) => void;
 }
 
-/** Runs a write that succeeds at most once, however often `submit` is called. */
+/** Runs a write that succeeds at most once, however often `submitWrite` is called. */
 export function useSubmission(): Submission {
   const playHaptic = useHaptics();
   // A ref, because two presses can arrive before the next render.
@@ -22,7 +22,7 @@ export function useSubmission(): Submission {
   const [result, setResult] = useState<ChangeSet | null>(null);
   const [failureMessage, setFailureMessage] = useState<string>();
 
-  const submit: Submission['submit'] = (write) => {
+  const submitWrite: Submission['submitWrite'] = (write) => {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsSubmitted(true);
@@ -35,5 +35,5 @@ export function useSubmission(): Submission {
     });
   };
 
-  return { isSubmitted, result, failureMessage, submit };
+  return { isSubmitted, result, failureMessage, submitWrite };
 }

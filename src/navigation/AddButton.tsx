@@ -18,15 +18,21 @@ export function AddButton({ tabName }: { tabName: keyof TabParams }): ReactEleme
   const isLoading = useAppState((state) => state.loadStatus === 'loading');
   const hasTanks = useAppState((state) => state.tanks.length > 0);
 
-  const getAction = (): { label: string; open: () => void } => {
+  const getAction = (): { label: string; openForm: () => void } => {
     if (!hasTanks || tabName === 'Tanks') {
-      return { label: 'New tank', open: () => navigation.navigate('TankForm', { mode: 'create' }) };
+      return {
+        label: 'New tank',
+        openForm: () => navigation.navigate('TankForm', { mode: 'create' }),
+      };
     }
     if (tabName === 'History')
-      return { label: 'Log work', open: () => navigation.navigate('LogWork', {}) };
-    return { label: 'New task', open: () => navigation.navigate('TaskForm', { mode: 'create' }) };
+      return { label: 'Log work', openForm: () => navigation.navigate('LogWork', {}) };
+    return {
+      label: 'New task',
+      openForm: () => navigation.navigate('TaskForm', { mode: 'create' }),
+    };
   };
-  const { label, open } = getAction();
+  const { label, openForm } = getAction();
 
   return (
     <Animated.View style={scaleStyle}>
@@ -35,7 +41,7 @@ export function AddButton({ tabName }: { tabName: keyof TabParams }): ReactEleme
         role="button"
         aria-label={label}
         disabled={isLoading}
-        onPress={open}
+        onPress={openForm}
         style={[styles.button, isLoading && styles.disabled]}
       >
         <Icon name="plus" size="xl" color="addIcon" />

@@ -13,14 +13,14 @@ export interface Chunk {
   records: readonly StoredRecord[] | null;
 }
 
-/** A prepared change to one collection. Nothing in memory changes until `apply` is called. */
+/** A prepared change to one collection. Nothing in memory changes until `applyToMemory` is called. */
 interface PendingWrite {
   /** The new chunks, serialized, under keys that were never used before. */
   pairs: [key: string, value: string][];
   /** The collection's chunk keys after the change. */
   keys: readonly string[];
   obsoleteKeys: string[];
-  apply: () => void;
+  applyToMemory: () => void;
 }
 
 /** Tracks which chunk holds each record of one collection, as of the last resolved manifest. */
@@ -64,7 +64,7 @@ export class ChunkedCollection {
       pairs: writes.map(({ key, records }) => [key, JSON.stringify(records)]),
       keys,
       obsoleteKeys,
-      apply: () => {
+      applyToMemory: () => {
         changes.remove.forEach(({ id }) => this.chunkByRecordId.delete(id));
         // Only saved records can be new to their chunk, so the others keep their index entries.
         const savedRecords = new Set(changes.save);

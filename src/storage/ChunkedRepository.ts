@@ -88,7 +88,7 @@ export class ChunkedRepository implements Repository {
       throw error;
     }
 
-    writeList.forEach((write) => write.apply());
+    writeList.forEach((write) => write.applyToMemory());
     const obsoleteKeys = writeList.flatMap((write) => write.obsoleteKeys);
     await this.removeUnreferencedChunks(chunkKeys, obsoleteKeys);
   }

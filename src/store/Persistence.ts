@@ -37,8 +37,8 @@ export class Persistence {
   ) {}
 
   /** Resolves when the history has loaded or the load has failed. Loads only once. */
-  async load(): Promise<void> {
-    await this.enqueue(async () => {
+  async loadData(): Promise<void> {
+    await this.enqueueJob(async () => {
       await this.loadCollections();
       if (this.store.getState().loadStatus !== 'ready') return;
       // Today renders first. A new entry joins the newest chunk, so that loads before any write.
@@ -48,17 +48,17 @@ export class Persistence {
     while (this.store.getState().loadStatus === 'ready' && !this.store.getState().isHistoryLoaded) {
       await yieldToEventLoop();
       // Each batch is its own job, so writes run between batches.
-      await this.enqueue(() => this.loadEntryBatch());
+      await this.enqueueJob(() => this.loadEntryBatch());
     }
   }
 
   /** Commits the change set that `createChangeSet` computes from the previous write's result. */
-  write(
+  commitChange(
     createChangeSet: (data: AppData, context: WriteContext) => ChangeSet,
     { needsHistory = false, createUndoOffer }: WriteOptions = {},
   ): Promise<ChangeSet> {
     const { store, services } = this;
-    return this.enqueue(async () => {
+    return this.enqueueJob(async () => {
       const { loadStatus } = store.getState();
       if (loadStatus !== 'ready') throw new Error(`Cannot write while loadStatus is ${loadStatus}`);
       while (needsHistory && !store.getState().isHistoryLoaded) {
@@ -81,7 +81,7 @@ export class Persistence {
     });
   }
 
-  private enqueue<T>(job: () => Promise<T>): Promise<T> {
+  private enqueueJob<T>(job: () => Promise<T>): Promise<T> {
     const result = this.queueTail.then(job);
     this.queueTail = result.catch(() => undefined);
     return result;

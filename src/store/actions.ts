@@ -40,7 +40,7 @@ export function createActions(store: StoreApi<AppState>, services: StoreServices
     options?: WriteOptions,
   ): Action<Args> {
     return (...args) =>
-      persistence.write((data, context) => change(data, context, ...args), options);
+      persistence.commitChange((data, context) => change(data, context, ...args), options);
   }
 
   function bindUndoableChange<Args extends [taskIds: readonly string[], ...unknown[]]>(
@@ -58,7 +58,7 @@ export function createActions(store: StoreApi<AppState>, services: StoreServices
   }
 
   return {
-    load: (): Promise<void> => persistence.load(),
+    loadData: (): Promise<void> => persistence.loadData(),
     refreshClock: (): void => store.setState(readClockState(services.clock)),
 
     createTank: bindChange(createTank),
@@ -89,7 +89,7 @@ export function createActions(store: StoreApi<AppState>, services: StoreServices
 
     /** Reverts `offer`, unless a write ahead of this one in the queue has withdrawn it. */
     acceptUndoOffer: (offer: UndoOffer): Promise<ChangeSet> =>
-      persistence.write(() =>
+      persistence.commitChange(() =>
         persistence.latestChangeSet === offer.changeSet ? invertChangeSet(offer.changeSet) : {},
       ),
     dismissNotices: (): void => store.setState({ undoOffer: null, writeFailure: null }),

@@ -33,7 +33,7 @@ export interface UndoOffer {
 /** A failed write that no form or dialog displays. */
 export interface WriteFailure {
   message: string;
-  retry: () => void;
+  retryWrite: () => void;
 }
 
 export interface AppState extends AppData, ClockState {

@@ -31,14 +31,16 @@ describe('filter', () => {
       buildEntry('2027-01-06', { id: 'reef', taskId: null, ...REEF }),
     ],
   });
-  const resolve = (fields: Partial<HistoryFilter>) =>
+  const resolveFields = (fields: Partial<HistoryFilter>) =>
     resolveFilter(
       { tankId: 'tank', areaId: 'area', taskKey: null, ...fields },
       data,
       data.completions,
     );
   const listMatchingIds = (fields: Partial<HistoryFilter>) =>
-    searchEntries(data.completions, createFilterPredicate(resolve(fields)), []).map(({ id }) => id);
+    searchEntries(data.completions, createFilterPredicate(resolveFields(fields)), []).map(
+      ({ id }) => id,
+    );
 
   test('a tank matches by id', () => {
     expect(listMatchingIds({ tankId: 'reef', areaId: null })).toEqual(['reef']);
@@ -49,11 +51,14 @@ describe('filter', () => {
   });
 
   test('a snapshot that no current task has is its own option', () => {
-    expect(resolve({}).taskOptions.map(({ action }) => action)).toEqual(['Cleaning', 'Polish']);
+    expect(resolveFields({}).taskOptions.map(({ action }) => action)).toEqual([
+      'Cleaning',
+      'Polish',
+    ]);
   });
 
   test("a snapshot option matches the area's entries with that action", () => {
-    expect(listMatchingIds({ taskKey: resolve({}).taskOptions[1]!.key })).toEqual([
+    expect(listMatchingIds({ taskKey: resolveFields({}).taskOptions[1]!.key })).toEqual([
       'polish',
       'no-area',
     ]);

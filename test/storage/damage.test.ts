@@ -31,7 +31,7 @@ describe.each(Object.entries(DAMAGE))('when %s', (_name, damageKey) => {
     test('is a load error that names it, also on a second try', async () => {
       const { store } = await loadDamagedStore();
 
-      await store.actions.load();
+      await store.actions.loadData();
 
       expect(store.getState()).toMatchObject({ loadStatus: 'failed', loadFailure: prefix });
     });

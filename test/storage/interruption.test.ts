@@ -100,7 +100,7 @@ const WRITE_CASES: Record<string, WriteCase> = {
 };
 
 /** Returns a loaded store whose record ids are the same in every run. */
-async function setUp({ prepare, isFirstLaunch }: WriteCase) {
+async function setUpStore({ prepare, isFirstLaunch }: WriteCase) {
   const storage = isFirstLaunch ? new PhoneStorage() : await createStorage(RECORDS);
   let idCount = 0;
   const store = await loadStore(storage, { createId: () => `id-${(idCount += 1)}` });
@@ -109,7 +109,7 @@ async function setUp({ prepare, isFirstLaunch }: WriteCase) {
 }
 
 async function runWithoutFault(writeCase: WriteCase) {
-  const { storage, store } = await setUp(writeCase);
+  const { storage, store } = await setUpStore(writeCase);
   const before = getSnapshot(store);
   const firstStep = storage.stepCount;
   await writeCase.write(store);
@@ -121,7 +121,7 @@ async function* interruptAtEachStep(writeCase: WriteCase, kind: FaultKind) {
   const { before, after, stepCount } = await runWithoutFault(writeCase);
   expect(after).not.toEqual(before);
   for (let stepOffset = 0; stepOffset < stepCount; stepOffset += 1) {
-    const { storage, store } = await setUp(writeCase);
+    const { storage, store } = await setUpStore(writeCase);
     storage.injectFault(kind, stepOffset);
     const [result] = await Promise.allSettled([writeCase.write(store)]);
     yield { storage, store, before, after, didResolve: result.status === 'fulfilled' };

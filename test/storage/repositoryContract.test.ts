@@ -30,14 +30,18 @@ async function loadEverything(repository: Repository) {
 
 function setUpFake() {
   const repository = new FakeRepository();
-  return { repository, reopen: () => repository, failNextWrite: () => repository.failNextWrite() };
+  return {
+    repository,
+    reopenRepository: () => repository,
+    failNextWrite: () => repository.failNextWrite(),
+  };
 }
 
 function setUpChunked() {
   const storage = new PhoneStorage();
   return {
     repository: new ChunkedRepository(storage, createId),
-    reopen: () => new ChunkedRepository(storage.restart(), createId),
+    reopenRepository: () => new ChunkedRepository(storage.restart(), createId),
     failNextWrite: () => storage.injectFault('reject'),
   };
 }
@@ -45,16 +49,16 @@ function setUpChunked() {
 describe.each([
   ['FakeRepository', setUpFake],
   ['ChunkedRepository', setUpChunked],
-])('%s', (_name, setUp) => {
+])('%s', (_name, setUpSubject) => {
   async function setUpWithRecords(records: Parameters<typeof buildInsertion>[0]) {
-    const subject = setUp();
+    const subject = setUpSubject();
     await loadEverything(subject.repository);
     await subject.repository.commitChangeSet(buildInsertion(records));
     return subject;
   }
 
   test('a fresh install has empty collections', async () => {
-    expect(await loadEverything(setUp().repository)).toEqual({
+    expect(await loadEverything(setUpSubject().repository)).toEqual({
       tanks: [],
       areas: [],
       tasks: [],
@@ -64,13 +68,13 @@ describe.each([
   });
 
   test('saved records of every collection load again in order', async () => {
-    const { reopen } = await setUpWithRecords({
+    const { reopenRepository } = await setUpWithRecords({
       tasks: [buildTask()],
       entries: ENTRIES,
       settings: { weekStart: 0 },
     });
 
-    expect(await loadEverything(reopen())).toEqual({
+    expect(await loadEverything(reopenRepository())).toEqual({
       tanks: [buildTank()],
       areas: [buildArea()],
       tasks: [buildTask()],
@@ -80,29 +84,32 @@ describe.each([
   });
 
   test('an edit keeps the index of the record', async () => {
-    const { repository, reopen } = await setUpWithRecords({ entries: ENTRIES });
+    const { repository, reopenRepository } = await setUpWithRecords({ entries: ENTRIES });
 
     await repository.commitChangeSet({
       completions: updateRecords([ENTRIES[150]!], () => ({ note: 'Edited' })),
     });
 
-    const { completions } = await loadEverything(reopen());
+    const { completions } = await loadEverything(reopenRepository());
     expect(completions).toEqual(ENTRIES.with(150, { ...ENTRIES[150]!, note: 'Edited' }));
   });
 
   test('removed records do not load again', async () => {
-    const { repository, reopen } = await setUpWithRecords({ entries: ENTRIES });
+    const { repository, reopenRepository } = await setUpWithRecords({ entries: ENTRIES });
 
     await repository.commitChangeSet({
       areas: removeRecords([buildArea()]),
       completions: removeRecords(ENTRIES.slice(1)),
     });
 
-    expect(await loadEverything(reopen())).toMatchObject({ areas: [], completions: [ENTRIES[0]] });
+    expect(await loadEverything(reopenRepository())).toMatchObject({
+      areas: [],
+      completions: [ENTRIES[0]],
+    });
   });
 
   test('the first batch holds the most recently added entry', async () => {
-    const repository = (await setUpWithRecords({ entries: ENTRIES })).reopen();
+    const repository = (await setUpWithRecords({ entries: ENTRIES })).reopenRepository();
     await repository.loadCollections();
 
     const batch = await repository.loadEntryBatch();
@@ -112,24 +119,24 @@ describe.each([
   });
 
   test('a rejected commit changes nothing', async () => {
-    const { repository, reopen, failNextWrite } = await setUpWithRecords({});
+    const { repository, reopenRepository, failNextWrite } = await setUpWithRecords({});
     failNextWrite();
 
     await expect(
       repository.commitChangeSet({ tasks: insertRecords([buildTask()]) }),
     ).rejects.toThrow();
 
-    expect((await loadEverything(reopen())).tasks).toEqual([]);
+    expect((await loadEverything(reopenRepository())).tasks).toEqual([]);
   });
 
   test('a commit before a load is refused', async () => {
-    await expect(setUp().repository.commitChangeSet(buildInsertion({}))).rejects.toThrow(
+    await expect(setUpSubject().repository.commitChangeSet(buildInsertion({}))).rejects.toThrow(
       'has not resolved',
     );
   });
 
   test('removing an entry that has not loaded is refused', async () => {
-    const repository = (await setUpWithRecords({ entries: ENTRIES })).reopen();
+    const repository = (await setUpWithRecords({ entries: ENTRIES })).reopenRepository();
     await repository.loadCollections();
 
     await expect(

@@ -53,7 +53,7 @@ async function launchApp(storage: PhoneStorage) {
   const repository = new ChunkedRepository(storage, createId);
   const commitSpy = jest.spyOn(repository, 'commitChangeSet');
   const store = createStore(repository);
-  await store.actions.load();
+  await store.actions.loadData();
   return { storage, store, commitSpy };
 }
 

@@ -82,7 +82,7 @@ describe('while the history loads', () => {
     );
     const storage = await createStorage({ ...TWO_TASKS, entries });
     const store = createStore(new ChunkedRepository(storage, createId));
-    return { storage, store, loading: store.actions.load() };
+    return { storage, store, loading: store.actions.loadData() };
   }
 
   test('a completion does not wait for it', async () => {

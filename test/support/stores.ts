@@ -27,7 +27,7 @@ export function createStore(repository: Repository, services: Partial<StoreServi
 /** Returns a store over the real repository, with its whole history loaded. */
 export async function loadStore(storage: KeyValueStorage, services: Partial<StoreServices> = {}) {
   const store = createStore(new ChunkedRepository(storage, createId), services);
-  await store.actions.load();
+  await store.actions.loadData();
   return store;
 }
 

@@ -76,7 +76,7 @@ export function FormScreen(props: Props): ReactElement {
           </Text>
           <View style={styles.headerEnd}>
             {!footerButton && (
-              <Button variant="save" label="Save" onPress={form.submit} style={styles.save} />
+              <Button variant="save" label="Save" onPress={form.submitForm} style={styles.save} />
             )}
           </View>
         </View>
@@ -100,7 +100,7 @@ export function FormScreen(props: Props): ReactElement {
                 setFooterHeight(nativeEvent.layout.height - insets.bottom)
               }
             >
-              <Button variant="primary" {...footerButton} onPress={form.submit} />
+              <Button variant="primary" {...footerButton} onPress={form.submitForm} />
             </Footer>
           </KeyboardStickyView>
         )}

@@ -63,15 +63,17 @@ export function AppSnackbar(): ReactElement | null {
   }, [undoOffer, playHaptic]);
 
   if (writeFailure) {
-    const action = { label: 'Retry', onPress: writeFailure.retry };
+    const action = { label: 'Retry', onPress: writeFailure.retryWrite };
     return <Message message={writeFailure.message} action={action} onDismiss={dismissNotices} />;
   }
   if (!undoOffer) return null;
-  const undo = (): void => runWrite('undo', () => acceptUndoOffer(undoOffer));
+  const acceptOffer = (): void => runWrite('undo', () => acceptUndoOffer(undoOffer));
   return (
     <Message
       message={formatUndoMessage(undoOffer, today)}
-      action={isEmptyChangeSet(undoOffer.changeSet) ? undefined : { label: 'Undo', onPress: undo }}
+      action={
+        isEmptyChangeSet(undoOffer.changeSet) ? undefined : { label: 'Undo', onPress: acceptOffer }
+      }
       onDismiss={dismissNotices}
     />
   );

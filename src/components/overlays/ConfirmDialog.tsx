@@ -18,7 +18,7 @@ export interface ConfirmDialogProps {
 /** Asks before a write that removes the screen's record. After a success it leaves with the screen. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, isConfirmDisabled, onConfirm, onClose } = props;
-  const { submit, isSubmitted, failureMessage } = useSubmission();
+  const { submitWrite, isSubmitted, failureMessage } = useSubmission();
   const closeUnlessSaving = (): void => {
     if (!isSubmitted) onClose();
   };
@@ -34,7 +34,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
         variant="danger"
         label={confirmLabel}
         isDisabled={isConfirmDisabled || isSubmitted}
-        onPress={() => submit(onConfirm)}
+        onPress={() => submitWrite(onConfirm)}
       />
     </Dialog>
   );

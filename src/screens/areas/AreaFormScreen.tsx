@@ -19,8 +19,8 @@ export function AreaFormScreen({ route }: ScreenProps<'AreaForm'>): ReactElement
   const [suggestions] = useState(() => suggestAreaNames(areas, otherAreas));
   const form = useForm({
     initialValues: { name: findRecord(areas, areaId)?.name ?? '' },
-    validate: ({ name }) => validateArea(name, otherAreas),
-    save: ({ name }) => (areaId ? renameArea(areaId, name) : createArea(tankId, name)),
+    validateValues: ({ name }) => validateArea(name, otherAreas),
+    saveValues: ({ name }) => (areaId ? renameArea(areaId, name) : createArea(tankId, name)),
   });
   return (
     <FormScreen title={areaId ? 'Rename area' : 'New area'} form={form}>

@@ -5,14 +5,14 @@ import type { LoadFailure } from '../../storage/repository';
 import { ErrorScreen } from './ErrorScreen';
 
 export function LoadErrorScreen({ failure }: { failure: LoadFailure }): ReactElement {
-  const { load } = useActions();
-  const reload = (): void => void load();
+  const { loadData } = useActions();
+  const retryLoad = (): void => void loadData();
   if (failure === 'newerFormat') {
     return (
       <ErrorScreen
         title="Update Tankwell"
         message="Your data was saved by a newer version of Tankwell. Nothing has been changed. Update the app to open it."
-        onRetry={reload}
+        onRetry={retryLoad}
       />
     );
   }
@@ -20,7 +20,7 @@ export function LoadErrorScreen({ failure }: { failure: LoadFailure }): ReactEle
     <ErrorScreen
       title={`Couldn't read your ${failure === 'manifest' ? 'saved data' : failure}`}
       message="Nothing has been changed. Try again, or restart your phone. Don't delete the app, because that deletes your data too."
-      onRetry={reload}
+      onRetry={retryLoad}
     />
   );
 }

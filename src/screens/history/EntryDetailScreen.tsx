@@ -53,8 +53,8 @@ function EntryForm({
   const getCurrentTime = useCurrentTime();
   const form = useForm<EntryInput, string>({
     initialValues: { dateTime: null, note: entry.note ?? '' },
-    validate: (input) => validateEntry(input, getCurrentTime()),
-    save: (input) => updateEntry(entry.id, input),
+    validateValues: (input) => validateEntry(input, getCurrentTime()),
+    saveValues: (input) => updateEntry(entry.id, input),
   });
 
   const { dueDate } = entry;

@@ -21,11 +21,11 @@ export function LogWorkScreen({ route }: ScreenProps<'LogWork'>): ReactElement {
   const getCurrentTime = useCurrentTime();
   const form = useForm({
     initialValues: { ...BLANK_INPUT, ...getInitialLocation(usePlan(), route.params.areaId) },
-    validate: (values) => ({
+    validateValues: (values) => ({
       ...validateLocation(values),
       ...validateWorkLog(values, getCurrentTime()),
     }),
-    save: (values) => logWork(values.areaId ?? '', values),
+    saveValues: (values) => logWork(values.areaId ?? '', values),
   });
   const { values, setValues, errors } = form;
   return (

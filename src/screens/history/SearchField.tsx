@@ -18,7 +18,7 @@ export function SearchField({ onChange }: { onChange: (query: string) => void })
       <TextField
         autoFocus
         label="Search history"
-        placeholder="Search notes, tasks, areas and tanks"
+        placeholder="e.g. carbon or water change"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

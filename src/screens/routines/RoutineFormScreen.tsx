@@ -46,8 +46,8 @@ export function RoutineFormScreen({ navigation, route }: ScreenProps<'RoutineFor
     );
   const form = useForm<Values, never>({
     initialValues: { maintenanceDay: DEFAULT_MAINTENANCE_DAY, uncheckedKeys: [] },
-    validate: () => ({}),
-    save: (values) => addPlannedTasks(tankId, listCheckedTasks(values)),
+    validateValues: () => ({}),
+    saveValues: (values) => addPlannedTasks(tankId, listCheckedTasks(values)),
   });
   const { maintenanceDay, uncheckedKeys } = form.values;
   const checkedKeys = listCheckedTasks(form.values).map(getTaskKey);

@@ -36,8 +36,8 @@ export function TankFormScreen({
       coverId: params.mode === 'edit' && source ? source.coverId : suggestCover(tanks),
       areaNames: PRESET_AREA_NAMES,
     },
-    validate: validateTank,
-    save: ({ areaNames, ...input }) => {
+    validateValues: validateTank,
+    saveValues: ({ areaNames, ...input }) => {
       if (params.mode === 'create') {
         return actions.createTank(
           input,

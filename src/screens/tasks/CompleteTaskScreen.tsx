@@ -19,8 +19,8 @@ export function CompleteTaskScreen({ route }: ScreenProps<'CompleteTask'>): Reac
   const getCurrentTime = useCurrentTime();
   const form = useForm({
     initialValues: DEFAULT_COMPLETION,
-    validate: (input) => validateEntry(input, getCurrentTime()),
-    save: (input) => completeTasks(taskIds, input),
+    validateValues: (input) => validateEntry(input, getCurrentTime()),
+    saveValues: (input) => completeTasks(taskIds, input),
   });
   const plan = usePlan();
   const openTasks = useMemo(() => listOpenTasksById(plan, taskIds), [plan, taskIds]);

@@ -82,7 +82,8 @@ export function CompletionOutcome({ tasks, input, onCountsForTodayChange }: Prop
             </Text>
           </View>
           <Switch
-            aria-label={SWITCH_LABEL}
+            accessible
+            accessibilityLabel={SWITCH_LABEL}
             value={countsForToday}
             onValueChange={onCountsForTodayChange}
             trackColor={{ false: colors.outline, true: colors.doneOutline }}

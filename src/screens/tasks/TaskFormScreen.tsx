@@ -41,8 +41,8 @@ export function TaskFormScreen({
       ...(sourceInput ?? createBlankTaskInput(today)),
       ...getInitialLocation(plan, givenAreaId),
     },
-    validate: (values) => ({ ...validateLocation(values), ...validateTask(values) }),
-    save: (values) =>
+    validateValues: (values) => ({ ...validateLocation(values), ...validateTask(values) }),
+    saveValues: (values) =>
       editedTask ? updateTask(editedTask.id, values) : createTask(values.areaId ?? '', values),
   });
   const { values, setValues, errors } = form;

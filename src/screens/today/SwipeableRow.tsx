@@ -16,7 +16,7 @@ export interface RowAction {
   label: string;
   icon: IconName;
   tone: ToneName;
-  run: () => void;
+  runAction: () => void;
 }
 
 function ActionButton({
@@ -61,15 +61,15 @@ export function SwipeableRow({
   // The buttons mount only during a swipe, so screen readers do not meet them behind the row.
   const [isSwiped, setIsSwiped] = useState(false);
 
-  const runAction = (action: RowAction): void => {
+  const closeAndRun = (action: RowAction): void => {
     swipeable.current?.close();
-    action.run();
+    action.runAction();
   };
   const renderActions = (actions: readonly RowAction[]): ReactElement => (
     <View style={[styles.panel, { width: actions.length * size.swipeAction }]}>
       {isSwiped &&
         actions.map((action) => (
-          <ActionButton key={action.label} action={action} onPress={() => runAction(action)} />
+          <ActionButton key={action.label} action={action} onPress={() => closeAndRun(action)} />
         ))}
     </View>
   );
@@ -86,7 +86,7 @@ export function SwipeableRow({
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={(direction) => {
-        if (direction === SwipeDirection.RIGHT) runAction(immediateAction);
+        if (direction === SwipeDirection.RIGHT) closeAndRun(immediateAction);
       }}
     >
       {children(isSwiped)}

@@ -94,7 +94,8 @@ export function TodayList(props: Props): ReactElement {
       sections={sections}
       keyExtractor={getItemKey}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
+      initialNumToRender={10}
+      maxToRenderPerBatch={5}
       windowSize={7}
       ListHeaderComponent={header}
       contentContainerStyle={endPadding}

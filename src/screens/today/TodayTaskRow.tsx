@@ -32,7 +32,7 @@ export const TodayTaskRow = memo(function TodayTaskRow(props: Props): ReactEleme
     label: 'Complete',
     icon: 'check-bold',
     tone: 'dueToday',
-    run: () => {
+    runAction: () => {
       if (!isCompleted) runWrite(task.id, () => completeTasks([task.id], DEFAULT_COMPLETION));
     },
   };
@@ -40,13 +40,13 @@ export const TodayTaskRow = memo(function TodayTaskRow(props: Props): ReactEleme
     label: 'Skip',
     icon: 'debug-step-over',
     tone: 'neutral',
-    run: () => runWrite(task.id, () => skipTasks([task.id])),
+    runAction: () => runWrite(task.id, () => skipTasks([task.id])),
   };
   const postpone: RowAction = {
     label: 'Postpone',
     icon: 'calendar-arrow-right',
     tone: 'upcoming',
-    run: () => onPostpone([task.id]),
+    runAction: () => onPostpone([task.id]),
   };
   const revealedActions = canSkip(task) ? [skip, postpone] : [postpone];
   const allActions = [complete, ...revealedActions];
@@ -58,7 +58,7 @@ export const TodayTaskRow = memo(function TodayTaskRow(props: Props): ReactEleme
           onLongPress: toggleSelection,
           accessibilityActions: allActions.map(({ label }) => ({ name: label, label })),
           onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-            allActions.find(({ label }) => label === nativeEvent.actionName)?.run(),
+            allActions.find(({ label }) => label === nativeEvent.actionName)?.runAction(),
         }
       : { onPress: toggleSelection };
 
